@@ -1,0 +1,55 @@
+import { fileURLToPath } from 'node:url';
+import compression from 'compression';
+import cors from 'cors';
+import express from 'express';
+import helmet from 'helmet';
+import { createApiErrorHandler, rejectUnknownRoute } from './middleware/errorHandlers.js';
+import { assignRequestId, logRequests } from './middleware/requestLogging.js';
+import { requireHttps } from './middleware/requireHttps.js';
+import { createCaptureRoutes } from './routes/captureRoutes.js';
+import { createImportRoutes } from './routes/importRoutes.js';
+import { createPushRoutes } from './routes/pushRoutes.js';
+import { createSyncRoutes } from './routes/syncRoutes.js';
+
+const PUBLIC_DIRECTORY = fileURLToPath(new URL('../public', import.meta.url));
+const MAX_JSON_BODY_SIZE = '2mb';
+
+function setSecurityHeaders({ allowHttp }) {
+  return helmet({
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: allowHttp ? null : [] } },
+  });
+}
+
+function disableCaching(request, response, next) {
+  response.set('Cache-Control', 'no-store');
+  next();
+}
+
+export function createApp(dependencies) {
+  const { config } = dependencies;
+  const app = express();
+  app.set('trust proxy', config.trustProxy);
+  app.set('etag', false);
+
+  app.use(assignRequestId, logRequests(dependencies), setSecurityHeaders(config));
+  if (!config.allowHttp) {
+    app.use(requireHttps);
+  }
+  app.use(compression());
+  app.use('/assets', express.static(PUBLIC_DIRECTORY, { maxAge: '1h' }));
+  app.use(disableCaching);
+
+  // The public routes set their own CORS policy and body limits.
+  app.use(createCaptureRoutes(dependencies));
+
+  if (config.corsOrigin) {
+    app.use(cors({ origin: config.corsOrigin }));
+  }
+  app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
+  app.use(createSyncRoutes(dependencies));
+  app.use(createPushRoutes(dependencies));
+  app.use(createImportRoutes(dependencies));
+
+  app.use(rejectUnknownRoute, createApiErrorHandler(dependencies));
+  return app;
+}

@@ -1,0 +1,6 @@
+export function createRealtimeServer() {
+  return {
+    async attach() {},
+    async close() {},
+  };
+}

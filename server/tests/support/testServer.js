@@ -1,0 +1,84 @@
+import supertest from 'supertest';
+import { createTemporaryDatabase } from '../../../dev/database/createTemporaryDatabase.js';
+import { createPool } from '../../src/database/createPool.js';
+import { startServer } from '../../src/startServer.js';
+
+const TEST_CONFIG = {
+  host: '127.0.0.1',
+  port: 0,
+  allowHttp: true,
+  jwtSecret: 'test-secret-with-at-least-32-characters',
+  bcryptCost: 4,
+};
+
+function createRecordingMailer() {
+  const sentMessages = [];
+  return {
+    sentMessages,
+    async sendMail(message) {
+      sentMessages.push(message);
+    },
+  };
+}
+
+function createRecordingLogger() {
+  const lines = [];
+  return {
+    lines,
+    info: line => lines.push(line),
+    warn: line => lines.push(line),
+    error: line => {
+      lines.push(line);
+      console.error(line);
+    },
+  };
+}
+
+/**
+ * Starts the real server on an ephemeral port. It uses a temporary database, which close() drops,
+ * unless `databaseUrl` names an existing one.
+ */
+export async function startTestServer({
+  config,
+  databaseUrl,
+  mailer = createRecordingMailer(),
+  pushSender,
+} = {}) {
+  const database = databaseUrl ? { url: databaseUrl } : await createTemporaryDatabase();
+  const logger = createRecordingLogger();
+  const pool = createPool(database.url, { logger, maxConnections: 10 });
+
+  async function releaseDatabase() {
+    await pool.end();
+    await database.drop?.();
+  }
+
+  const server = await startServer({
+    config: { ...TEST_CONFIG, ...config },
+    pool,
+    mailer,
+    pushSender,
+    logger,
+  }).catch(async error => {
+    await releaseDatabase();
+    throw error;
+  });
+
+  /** Returns a supertest request. `actor` is any object with `accessToken` and maybe `orgId`. */
+  function request(method, path, actor = {}) {
+    return supertest(server.url)
+      [method.toLowerCase()](path)
+      .set({
+        ...(actor.accessToken && { Authorization: `Bearer ${actor.accessToken}` }),
+        ...(actor.orgId && { 'X-Org-Id': actor.orgId }),
+      });
+  }
+
+  async function close() {
+    await server.close();
+    await releaseDatabase();
+  }
+
+  const { url, dependencies } = server;
+  return { ...dependencies, dependencies, url, databaseUrl: database.url, request, close };
+}
