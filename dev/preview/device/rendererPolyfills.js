@@ -1,0 +1,18 @@
+import { BackHandler, TextInput } from 'react-native';
+
+const backListeners = new Set();
+
+/** Defines the React Native APIs that the app uses and react-native-web lacks. */
+export function installRendererPolyfills() {
+  TextInput.State.currentlyFocusedInput = () => TextInput.State.currentlyFocusedField();
+
+  BackHandler.addEventListener = (_eventName, listener) => {
+    backListeners.add(listener);
+    return { remove: () => backListeners.delete(listener) };
+  };
+}
+
+/** Calls the back listeners newest first, as Android does. Returns whether one handled the press. */
+export function dispatchBackPress() {
+  return [...backListeners].reverse().some(listener => listener());
+}
