@@ -1,0 +1,5 @@
+export const IMPORT_CRON_ITEMS = [];
+
+export function createImportTasks() {
+  return {};
+}
