@@ -1,0 +1,32 @@
+/** Code points of the digit zero in the Arabic, Indic, Thai and full-width scripts. */
+const ZERO_CODE_POINTS = [
+  0x0660, 0x06f0, 0x0966, 0x09e6, 0x0a66, 0x0ae6, 0x0b66, 0x0be6, 0x0c66, 0x0ce6, 0x0d66, 0x0e50,
+  0xff10,
+];
+
+function convertDigitToAscii(character) {
+  const codePoint = character.codePointAt(0);
+  const zeroCodePoint = ZERO_CODE_POINTS.find(zero => codePoint >= zero && codePoint <= zero + 9);
+  return zeroCodePoint === undefined ? character : String(codePoint - zeroCodePoint);
+}
+
+/** Converts regional digits to ASCII and removes the invisible marks that copied numbers carry. */
+export function normalizeNumericText(text) {
+  return text
+    .replace(/[\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g, '')
+    .replace(/[\u0660-\u0E59\uFF10-\uFF19]/g, convertDigitToAscii)
+    .replace(/\s/g, ' ');
+}
+
+/** Removes NUL and replaces unpaired surrogates, which PostgreSQL and URL encoding refuse. */
+export function sanitizeText(text) {
+  return text
+    .replaceAll('\0', '')
+    .replace(/[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g, match =>
+      match.length === 2 ? match : '\uFFFD',
+    );
+}
+
+export function countCodePoints(text) {
+  return Array.from(text).length;
+}
