@@ -116,6 +116,8 @@ export default [
       curly: 'error',
       eqeqeq: ['error', 'always', { null: 'ignore' }],
       'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      // Prettier's line breaks conflict with this rule.
+      'no-unexpected-multiline': 'off',
       'no-var': 'error',
       'prefer-const': 'error',
       'import-x/default': 'error',
@@ -162,7 +164,7 @@ export default [
   },
   {
     name: 'database access',
-    files: ['server/src/repositories/**/*.js', 'server/migrations/*.js', 'dev/database/**/*.js'],
+    files: ['server/src/{database,repositories}/**/*.js', 'server/migrations/*.js', 'dev/database/**/*.js'],
     rules: { 'no-restricted-syntax': ['error', XLSX_READ_SYNTAX] },
   },
   {
