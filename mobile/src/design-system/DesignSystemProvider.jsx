@@ -1,0 +1,28 @@
+import { StatusBar, useColorScheme } from 'react-native';
+import { SheetHost } from './components/sheet/SheetHost.jsx';
+import { ToastHost } from './components/ToastHost.jsx';
+import { DateTimePickerContext, HapticsContext, ThemeContext } from './contexts.js';
+import { darkTheme, lightTheme } from './theme.js';
+
+/** Must be inside GestureHandlerRootView and SafeAreaProvider. */
+export function DesignSystemProvider({
+  themePreference = 'system',
+  haptics,
+  dateTimePicker,
+  children,
+}) {
+  const systemColorScheme = useColorScheme();
+  const colorScheme = themePreference === 'system' ? systemColorScheme : themePreference;
+  const isDark = colorScheme === 'dark';
+
+  return (
+    <ThemeContext value={isDark ? darkTheme : lightTheme}>
+      <HapticsContext value={haptics}>
+        <DateTimePickerContext value={dateTimePicker}>
+          <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+          <SheetHost overlay={<ToastHost />}>{children}</SheetHost>
+        </DateTimePickerContext>
+      </HapticsContext>
+    </ThemeContext>
+  );
+}
