@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#A78BFA</color>
+</resources>
