@@ -8,7 +8,7 @@ export function createFakeAppState(deviceState) {
 
   function setAppStatus(appStatus) {
     if (appStatus !== deviceState.getValues().appStatus) {
-      deviceState.setValues({ appStatus });
+      deviceState.setValues({ appStatus, foregroundUrl: null });
       changes.emit(getState());
     }
   }

@@ -12,6 +12,8 @@ const DEFAULT_STATE = {
   isSmsInstalled: true,
   isDialerInstalled: true,
   openedUrls: [],
+  /** The URL that another app is showing while this one is not active. */
+  foregroundUrl: null,
   clipboardText: '',
   sharedFiles: [],
   sharedTexts: [],

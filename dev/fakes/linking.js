@@ -26,6 +26,7 @@ export function createFakeLinking(deviceState, { leaveApp, returnToApp }) {
         }
         deviceState.appendValue('openedUrls', url);
         leaveApp();
+        deviceState.setValues({ foregroundUrl: url });
       },
       getInitialUrl: async () => initialUrl,
       subscribe: incomingUrls.subscribe,

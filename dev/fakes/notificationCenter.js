@@ -31,17 +31,22 @@ export function createNotificationCenter({ getValues, setValues }) {
     }
   }
 
+  function deliverNotification(id) {
+    const { scheduledNotifications } = getValues();
+    const notification = scheduledNotifications.find(entry => entry.id === id);
+    if (!notification) {
+      throw new Error(`no notification with id "${id}" is scheduled`);
+    }
+    setValues({ scheduledNotifications: omitNotification(scheduledNotifications, id) });
+    addToTray(notification);
+  }
+
   /** Runs before each operation instead of on a timer, so it works with any mocked clock. */
   function deliverDueNotifications() {
-    const dueNotifications = getValues().scheduledNotifications.filter(
-      ({ isArmed, triggerAt }) => isArmed && triggerAt <= Date.now(),
-    );
-    for (const notification of dueNotifications) {
-      const { scheduledNotifications } = getValues();
-      setValues({
-        scheduledNotifications: omitNotification(scheduledNotifications, notification.id),
-      });
-      addToTray(notification);
+    for (const { id, isArmed, triggerAt } of getValues().scheduledNotifications) {
+      if (isArmed && triggerAt <= Date.now()) {
+        deliverNotification(id);
+      }
     }
   }
 
@@ -76,6 +81,7 @@ export function createNotificationCenter({ getValues, setValues }) {
 
   return {
     createChannels: () => setValues({ notificationChannels: CHANNELS }),
+    deliverNotification,
     deliverDueNotifications,
     getScheduledNotifications,
     getDisplayedNotifications,

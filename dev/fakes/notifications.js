@@ -58,6 +58,7 @@ export function createFakeNotifications(deviceState, { returnToApp }) {
   };
 
   const controls = {
+    deliverNotification: center.deliverNotification,
     deliverDueNotifications: center.deliverDueNotifications,
     getScheduledNotifications: center.getScheduledNotifications,
     getDisplayedNotifications: center.getDisplayedNotifications,
