@@ -1,3 +1,17 @@
+@font-face {
+  font-family: 'Space Grotesk';
+  font-weight: 300 700;
+  font-display: swap;
+  src: url('/assets/fonts/title/space-grotesk-latin-wght-normal.woff2');
+}
+
+@font-face {
+  font-family: 'Plus Jakarta Sans';
+  font-weight: 200 800;
+  font-display: swap;
+  src: url('/assets/fonts/body/plus-jakarta-sans-latin-wght-normal.woff2');
+}
+
 :root {
   --background: #f9f7fc;
   --surface: #ffffff;
@@ -95,6 +109,11 @@ a {
   margin: 0;
   color: #ffffff;
   font: 700 1.5rem/1.3 var(--font-title);
+}
+
+.brand img {
+  border: 1px solid rgb(255 255 255 / 30%);
+  border-radius: 12px;
 }
 
 .card {

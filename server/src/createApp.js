@@ -1,4 +1,3 @@
-import { fileURLToPath } from 'node:url';
 import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
@@ -6,12 +5,14 @@ import helmet from 'helmet';
 import { createApiErrorHandler, rejectUnknownRoute } from './middleware/errorHandlers.js';
 import { assignRequestId, logRequests } from './middleware/requestLogging.js';
 import { requireHttps } from './middleware/requireHttps.js';
+import { createAssetRoutes } from './routes/assetRoutes.js';
+import { createAuthRoutes } from './routes/authRoutes.js';
 import { createCaptureRoutes } from './routes/captureRoutes.js';
+import { createHealthRoutes } from './routes/healthRoutes.js';
 import { createImportRoutes } from './routes/importRoutes.js';
 import { createPushRoutes } from './routes/pushRoutes.js';
 import { createSyncRoutes } from './routes/syncRoutes.js';
 
-const PUBLIC_DIRECTORY = fileURLToPath(new URL('../public', import.meta.url));
 const MAX_JSON_BODY_SIZE = '2mb';
 
 function setSecurityHeaders({ allowHttp }) {
@@ -36,7 +37,7 @@ export function createApp(dependencies) {
     app.use(requireHttps);
   }
   app.use(compression());
-  app.use('/assets', express.static(PUBLIC_DIRECTORY, { maxAge: '1h' }));
+  app.use(createAssetRoutes());
   app.use(disableCaching);
 
   // The public routes set their own CORS policy and body limits.
@@ -46,6 +47,8 @@ export function createApp(dependencies) {
     app.use(cors({ origin: config.corsOrigin }));
   }
   app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
+  app.use(createHealthRoutes(dependencies));
+  app.use(createAuthRoutes(dependencies));
   app.use(createSyncRoutes(dependencies));
   app.use(createPushRoutes(dependencies));
   app.use(createImportRoutes(dependencies));

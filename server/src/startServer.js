@@ -1,19 +1,10 @@
-import { once } from 'node:events';
-import http from 'node:http';
-import https from 'node:https';
 import { DEFAULT_CONFIG } from './config/defaultConfig.js';
 import { createApp } from './createApp.js';
 import { runMigrations } from './database/runMigrations.js';
+import { startHttpServer } from './httpServer.js';
 import { startJobRunner } from './jobs/startJobRunner.js';
 import { createRealtimeServer } from './realtime/createRealtimeServer.js';
-
-async function startHttpServer({ tls, host, port }) {
-  const httpServer = tls ? https.createServer(tls) : http.createServer();
-  await once(httpServer.listen(port, host), 'listening');
-  const hostname = host.includes(':') ? `[${host}]` : host;
-  const url = `${tls ? 'https' : 'http'}://${hostname}:${httpServer.address().port}`;
-  return { httpServer, url };
-}
+import { createAccountRateLimiters } from './services/accountRateLimiters.js';
 
 /**
  * Migrates the database, then starts the API, the Socket.IO server and the job runner.
@@ -22,13 +13,17 @@ async function startHttpServer({ tls, host, port }) {
 export async function startServer({ config, pool, mailer, pushSender, logger = console }) {
   await runMigrations(pool, { logger });
 
-  const { httpServer, url } = await startHttpServer({ ...DEFAULT_CONFIG, ...config });
+  const { httpServer, url, drainRequests } = await startHttpServer({
+    ...DEFAULT_CONFIG,
+    ...config,
+  });
   const services = {
     config: { ...DEFAULT_CONFIG, publicUrl: url, ...config },
     pool,
     mailer,
     pushSender,
     logger,
+    rateLimiters: createAccountRateLimiters(pool),
   };
   const realtime = createRealtimeServer(services);
   const dependencies = { ...services, realtime };
@@ -39,7 +34,9 @@ export async function startServer({ config, pool, mailer, pushSender, logger = c
   const jobRunner = await startJobRunner(dependencies);
 
   async function close() {
-    await Promise.all([once(httpServer.close(), 'close'), realtime.close(), jobRunner.stop()]);
+    // The last requests and jobs still emit socket events.
+    await Promise.all([drainRequests(), jobRunner.stop()]);
+    await realtime.close();
   }
 
   return { url, close, dependencies };

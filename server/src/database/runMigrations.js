@@ -1,16 +1,16 @@
 import { fileURLToPath } from 'node:url';
 import { runMigrations as runWorkerMigrations } from 'graphile-worker';
 import { runner as runSqlMigrations } from 'node-pg-migrate';
+import { acquireMigrationLock } from '../repositories/databaseRepository.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
-const MIGRATION_LOCK_ID = 5_323_527_501;
 
 /** Applies the pending migrations. Processes that start together wait for each other. */
 export async function runMigrations(pool, { logger = console } = {}) {
   const client = await pool.connect();
   try {
     // One lock covers both libraries' migrations.
-    await client.query('SELECT pg_advisory_lock($1)', [MIGRATION_LOCK_ID]);
+    await acquireMigrationLock(client);
     await runWorkerMigrations({ pgPool: pool });
     const migrations = await runSqlMigrations({
       dbClient: client,

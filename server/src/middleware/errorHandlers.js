@@ -1,4 +1,3 @@
-import { ValidationError } from 'yup';
 import { ApiError } from '../apiError.js';
 import { renderPage } from '../views/renderPage.js';
 
@@ -8,25 +7,9 @@ const TRANSIENT_ERROR_CODE = /^(08|53|57|40P01|55P03|ECONN|EPIPE|ETIMEDOUT|ENOTF
 // The pg driver's own connection errors have no code.
 const TRANSIENT_ERROR_MESSAGE = /^(Connection terminated|timeout exceeded|Client has encountered)/;
 
-function convertValidationError(error) {
-  const fields = {};
-  for (const fieldError of error.inner.length > 0 ? error.inner : [error]) {
-    // yup's default type error repeats the value, which can be a password or megabytes long.
-    fields[fieldError.path || 'body'] ??=
-      fieldError.type === 'typeError'
-        ? `must be of type ${fieldError.params.type}`
-        : fieldError.message;
-  }
-  const message = `Invalid value for: ${Object.keys(fields).join(', ')}`;
-  return new ApiError(400, 'validation_failed', message, { fields });
-}
-
 export function convertToApiError(error) {
   if (error instanceof ApiError) {
     return error;
-  }
-  if (ValidationError.isError(error)) {
-    return convertValidationError(error);
   }
   if (error.status === 413) {
     return new ApiError(413, 'payload_too_large', 'The request body exceeds the size limit');

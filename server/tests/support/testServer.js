@@ -66,12 +66,11 @@ export async function startTestServer({
 
   /** Returns a supertest request. `actor` is any object with `accessToken` and maybe `orgId`. */
   function request(method, path, actor = {}) {
-    return supertest(server.url)
-      [method.toLowerCase()](path)
-      .set({
-        ...(actor.accessToken && { Authorization: `Bearer ${actor.accessToken}` }),
-        ...(actor.orgId && { 'X-Org-Id': actor.orgId }),
-      });
+    const client = supertest(server.url);
+    return client[method.toLowerCase()](path).set({
+      ...(actor.accessToken && { Authorization: `Bearer ${actor.accessToken}` }),
+      ...(actor.orgId && { 'X-Org-Id': actor.orgId }),
+    });
   }
 
   async function close() {
