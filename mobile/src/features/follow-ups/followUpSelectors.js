@@ -1,0 +1,21 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { selectRecords } from '../../sync/recordSelectors.js';
+
+export function selectFollowUpsById(state, orgId) {
+  return selectRecords(state, orgId).followUp;
+}
+
+/** Maps a lead's id to its earliest follow-up that is neither done nor cancelled. */
+export const selectNextFollowUpsByLeadId = createSelector([selectFollowUpsById], followUpsById => {
+  const nextFollowUps = new Map();
+  followUpsById.forEach(followUp => {
+    if (followUp.state !== 'scheduled') {
+      return;
+    }
+    const nextFollowUp = nextFollowUps.get(followUp.leadId);
+    if (!nextFollowUp || followUp.dueAt < nextFollowUp.dueAt) {
+      nextFollowUps.set(followUp.leadId, followUp);
+    }
+  });
+  return nextFollowUps;
+});
