@@ -5,11 +5,14 @@ import helmet from 'helmet';
 import { createApiErrorHandler, rejectUnknownRoute } from './middleware/errorHandlers.js';
 import { assignRequestId, logRequests } from './middleware/requestLogging.js';
 import { requireHttps } from './middleware/requireHttps.js';
+import { createAccountRoutes } from './routes/accountRoutes.js';
 import { createAssetRoutes } from './routes/assetRoutes.js';
 import { createAuthRoutes } from './routes/authRoutes.js';
 import { createCaptureRoutes } from './routes/captureRoutes.js';
 import { createHealthRoutes } from './routes/healthRoutes.js';
 import { createImportRoutes } from './routes/importRoutes.js';
+import { createOrganizationRoutes } from './routes/organizationRoutes.js';
+import { createPageRoutes } from './routes/pageRoutes.js';
 import { createPushRoutes } from './routes/pushRoutes.js';
 import { createSyncRoutes } from './routes/syncRoutes.js';
 
@@ -41,6 +44,7 @@ export function createApp(dependencies) {
   app.use(disableCaching);
 
   // The public routes set their own CORS policy and body limits.
+  app.use(createPageRoutes(dependencies));
   app.use(createCaptureRoutes(dependencies));
 
   if (config.corsOrigin) {
@@ -49,6 +53,8 @@ export function createApp(dependencies) {
   app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
   app.use(createHealthRoutes(dependencies));
   app.use(createAuthRoutes(dependencies));
+  app.use(createAccountRoutes(dependencies));
+  app.use(createOrganizationRoutes(dependencies));
   app.use(createSyncRoutes(dependencies));
   app.use(createPushRoutes(dependencies));
   app.use(createImportRoutes(dependencies));

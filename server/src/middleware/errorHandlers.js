@@ -7,6 +7,13 @@ const TRANSIENT_ERROR_CODE = /^(08|53|57|40P01|55P03|ECONN|EPIPE|ETIMEDOUT|ENOTF
 // The pg driver's own connection errors have no code.
 const TRANSIENT_ERROR_MESSAGE = /^(Connection terminated|timeout exceeded|Client has encountered)/;
 
+function isTransientDatabaseError({ severity, code, message }) {
+  // PostgreSQL refuses or ends a connection with the severity FATAL.
+  return (
+    severity === 'FATAL' || TRANSIENT_ERROR_CODE.test(code) || TRANSIENT_ERROR_MESSAGE.test(message)
+  );
+}
+
 export function convertToApiError(error) {
   if (error instanceof ApiError) {
     return error;
@@ -17,7 +24,7 @@ export function convertToApiError(error) {
   if (error.status >= 400 && error.status < 500) {
     return new ApiError(error.status, 'malformed_request', 'The URL or body cannot be parsed');
   }
-  if (TRANSIENT_ERROR_CODE.test(error.code) || TRANSIENT_ERROR_MESSAGE.test(error.message)) {
+  if (isTransientDatabaseError(error)) {
     return new ApiError(503, 'service_unavailable', 'The database is unavailable or busy');
   }
   return new ApiError(500, 'internal_error', 'Internal server error');

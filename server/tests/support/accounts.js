@@ -1,39 +1,49 @@
 import { randomUUID } from 'node:crypto';
-import { findMembershipByUserId } from '../../src/repositories/membershipRepository.js';
-import { insertUser } from '../../src/repositories/userRepository.js';
-import { signAccessToken } from '../../src/services/accessTokens.js';
 
-export async function createTestAccount({ pool, config }, overrides = {}) {
-  const user = await insertUser(pool, {
-    email: `${randomUUID()}@example.com`,
+export const TEST_PASSWORD = 'solar-panel-42';
+
+export function createTestEmail() {
+  return `${randomUUID()}@example.com`;
+}
+
+/** Signs up. Returns { user, userId, email, password, accessToken, refreshToken }. */
+export async function createTestAccount(server, overrides = {}) {
+  const fields = {
+    email: createTestEmail(),
+    password: TEST_PASSWORD,
     displayName: 'Asha Rao',
-    passwordHash: '',
     ...overrides,
-  });
-  const { rows } = await pool.query('INSERT INTO sessions (user_id) VALUES ($1) RETURNING id', [
-    user.id,
-  ]);
-  const accessToken = signAccessToken(config, { userId: user.id, sessionId: rows[0].id });
-  return { user, userId: user.id, accessToken };
+  };
+  const { body } = await server.request('POST', '/auth/signup').send(fields).expect(201);
+  return { ...body, userId: body.user.id, email: body.user.email, password: fields.password };
 }
 
-async function insertMember({ pool }, account, orgId, role) {
-  const { id: userId, displayName, email } = account.user;
-  await pool.query(
-    'INSERT INTO memberships (org_id, user_id, role, display_name, email) VALUES ($1, $2, $3, $4, $5)',
-    [orgId, userId, role, displayName, email],
-  );
-  return { ...account, orgId, membership: await findMembershipByUserId(pool, { orgId, userId }) };
+export function logIn(server, { email, password }) {
+  return server.request('POST', '/auth/login').send({ email, password });
 }
 
-/** Creates an organization and returns its owner. */
+export function refreshSession(server, { refreshToken }) {
+  return server.request('POST', '/auth/refresh').send({ refreshToken });
+}
+
+export async function createInviteCode(server, actor) {
+  const { body } = await server.request('POST', '/invite-codes', actor).expect(201);
+  return body.inviteCode;
+}
+
+export function joinOrganization(server, account, inviteCode) {
+  return server.request('POST', '/organizations/join', account).send({ inviteCode });
+}
+
+export function changeMember(server, actor, member, changes) {
+  return server.request('PATCH', `/memberships/${member.membership.id}`, actor).send(changes);
+}
+
+/** Creates an organization. Returns its owner: the account with `orgId` and `membership`. */
 export async function createTestOwner(server, { account, name = 'Acme Solar', ...overrides } = {}) {
-  const ownerAccount = account ?? (await createTestAccount(server, overrides));
-  const { rows } = await server.pool.query(
-    'INSERT INTO organizations (name, owner_id) VALUES ($1, $2) RETURNING id',
-    [name, ownerAccount.userId],
-  );
-  return insertMember(server, ownerAccount, rows[0].id, 'owner');
+  const owner = account ?? (await createTestAccount(server, overrides));
+  const { body } = await server.request('POST', '/organizations', owner).send({ name }).expect(201);
+  return { ...owner, orgId: body.organization.id, membership: body.membership };
 }
 
 /** Adds a member to the owner's organization. */
@@ -42,12 +52,15 @@ export async function createTestMember(
   owner,
   { account, role = 'agent', ...overrides } = {},
 ) {
-  return insertMember(
-    server,
-    account ?? (await createTestAccount(server, overrides)),
-    owner.orgId,
-    role,
-  );
+  const memberAccount = account ?? (await createTestAccount(server, overrides));
+  const inviteCode = await createInviteCode(server, owner);
+  const joinResponse = await joinOrganization(server, memberAccount, inviteCode).expect(201);
+  const member = { ...memberAccount, orgId: owner.orgId, membership: joinResponse.body.membership };
+  if (role === 'agent') {
+    return member;
+  }
+  const { body } = await changeMember(server, owner, member, { role }).expect(200);
+  return { ...member, membership: body.membership };
 }
 
 export async function createTestTeam(server) {

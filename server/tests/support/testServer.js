@@ -2,6 +2,7 @@ import supertest from 'supertest';
 import { createTemporaryDatabase } from '../../../dev/database/createTemporaryDatabase.js';
 import { createPool } from '../../src/database/createPool.js';
 import { startServer } from '../../src/startServer.js';
+import { createRecordingLogger } from './recordingLogger.js';
 
 const TEST_CONFIG = {
   host: '127.0.0.1',
@@ -17,19 +18,6 @@ function createRecordingMailer() {
     sentMessages,
     async sendMail(message) {
       sentMessages.push(message);
-    },
-  };
-}
-
-function createRecordingLogger() {
-  const lines = [];
-  return {
-    lines,
-    info: line => lines.push(line),
-    warn: line => lines.push(line),
-    error: line => {
-      lines.push(line);
-      console.error(line);
     },
   };
 }
