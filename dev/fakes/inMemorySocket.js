@@ -20,9 +20,11 @@ export function createInMemorySocketConnector() {
   return {
     service: connectSocket,
     controls: {
-      async emitSocketEvent(eventName, payload) {
-        const listeners = [...openSockets].flatMap(socket => socket.listeners(eventName));
-        await Promise.all(listeners.map(listener => listener(payload)));
+      emitSocketEvent(eventName, payload) {
+        for (const socket of [...openSockets]) {
+          socket.listenersAny().forEach(listener => listener(eventName, payload));
+          socket.listeners(eventName).forEach(listener => listener(payload));
+        }
       },
     },
     resetProcessState: () => openSockets.clear(),

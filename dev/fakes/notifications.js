@@ -34,10 +34,8 @@ export function createFakeNotifications(deviceState, { returnToApp }) {
       }
       return canNotify();
     },
-    // The next two are not async functions because notifee's validation throws synchronously.
-    scheduleNotification: notification =>
-      Promise.resolve(center.scheduleNotification(notification)),
-    displayNotification: notification => Promise.resolve(center.displayNotification(notification)),
+    scheduleNotification: async notification => center.scheduleNotification(notification),
+    displayNotification: async notification => center.displayNotification(notification),
     cancelNotification: async id => center.cancelNotification(id),
     cancelAllNotifications: async () => center.cancelAllNotifications(),
     getScheduledIds: async () => center.getScheduledNotifications().map(({ id }) => id),
