@@ -1,11 +1,7 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
-
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Metro resolves files only in mobile/ and these directories, which excludes dev/ and server/.
+  watchFolders: [path.join(__dirname, '../domain'), path.join(__dirname, '../node_modules')],
+});
