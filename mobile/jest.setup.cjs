@@ -13,3 +13,12 @@ setUpTests();
 
 // Reanimated warns about each dependency array that @gorhom/bottom-sheet passes to its hooks.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+
+// The test renderer has no native view handles, so each scrollable bottom sheet logs this.
+const SCROLLABLE_HANDLE_WARNING = "Couldn't find the scrollable node handle id!";
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (message !== SCROLLABLE_HANDLE_WARNING) {
+    logWarning(message, ...details);
+  }
+};
