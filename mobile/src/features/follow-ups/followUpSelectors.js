@@ -1,3 +1,4 @@
+import { isFollowUpOverdue } from '@leadlark/domain/followUps';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectRecords } from '../../sync/recordSelectors.js';
 
@@ -19,3 +20,16 @@ export const selectNextFollowUpsByLeadId = createSelector([selectFollowUpsById],
   });
   return nextFollowUps;
 });
+
+const selectOwnOpenFollowUps = createSelector(
+  [state => selectFollowUpsById(state), state => state.session.user?.id],
+  (followUpsById, userId) =>
+    Array.from(followUpsById.values()).filter(
+      followUp => followUp.state === 'scheduled' && followUp.ownerId === userId,
+    ),
+);
+
+export const selectOwnOverdueCount = createSelector(
+  [selectOwnOpenFollowUps, (state, now) => now],
+  (followUps, now) => followUps.filter(followUp => isFollowUpOverdue(followUp, now)).length,
+);

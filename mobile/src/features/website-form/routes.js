@@ -1,0 +1,1 @@
+export const WEBSITE_FORM_ROUTES = [];

@@ -1,0 +1,28 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { getErrorMessage } from '../api/errorMessages.js';
+import { logUnexpectedError } from '../app/logUnexpectedError.js';
+import { usePendingAction } from '../design-system/hooks/usePendingAction.js';
+
+/**
+ * Returns react-hook-form's `form` and `control`, with `submit` and `isSubmitting`. submit validates
+ * against schema and calls onSubmit with the cast values, once at a time. If onSubmit rejects,
+ * fieldErrorsByCode[error.code], `{ field, message }`, places the message; SubmitErrorBanner shows
+ * any other error.
+ */
+export function useValidatedForm({ schema, onSubmit, fieldErrorsByCode = {}, ...formOptions }) {
+  const form = useForm({ resolver: yupResolver(schema), ...formOptions });
+
+  async function submitValues(values) {
+    try {
+      await onSubmit(values);
+    } catch (error) {
+      logUnexpectedError(error);
+      const { field = 'root', message } = fieldErrorsByCode[error.code] ?? {};
+      form.setError(field, { message: message ?? getErrorMessage(error) });
+    }
+  }
+
+  const [submit, isSubmitting] = usePendingAction(() => form.handleSubmit(submitValues)());
+  return { form, control: form.control, submit, isSubmitting };
+}

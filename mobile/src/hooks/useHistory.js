@@ -1,0 +1,24 @@
+// Both hooks return useThunkResult's value. Its data is `{ messages, activities }`, newest first.
+import { createSelector } from '@reduxjs/toolkit';
+import { useCallback } from 'react';
+import { useSelector } from 'react-redux';
+import { loadLeadHistory, loadPeriodHistory } from '../sync/historyThunks.js';
+import { selectOutboxEntries } from '../sync/recordSelectors.js';
+import { selectHistoryVersion } from '../sync/syncSelectors.js';
+import { useThunkResult } from './useThunkResult.js';
+
+const selectRefreshKey = createSelector(
+  [selectHistoryVersion, state => selectOutboxEntries(state)],
+  (historyVersion, outboxEntries) => ({ historyVersion, outboxEntries }),
+);
+
+export function useLeadHistory(leadId) {
+  const createThunk = useCallback(() => loadLeadHistory(leadId), [leadId]);
+  return useThunkResult(createThunk, useSelector(selectRefreshKey));
+}
+
+/** start is inclusive and end is exclusive. */
+export function usePeriodHistory({ start, end }) {
+  const createThunk = useCallback(() => loadPeriodHistory({ start, end }), [start, end]);
+  return useThunkResult(createThunk, useSelector(selectRefreshKey));
+}
