@@ -1,5 +1,16 @@
-import { Logger, run } from 'graphile-worker';
-import { createAccountTasks } from './accountTasks.js';
+import { Logger, parseCronItems, run } from 'graphile-worker';
+import { createAccountTasks, DELETE_EXPIRED_TOKENS_TASK } from './accountTasks.js';
+import { createImportTasks, IMPORT_CRON_ITEMS } from './importTasks.js';
+import { createPushTasks, PUSH_CRON_ITEMS } from './pushTasks.js';
+import { createSyncTasks, SYNC_CRON_ITEMS } from './syncTasks.js';
+
+// graphile-worker evaluates the patterns in UTC.
+const CRON_ITEMS = [
+  { task: DELETE_EXPIRED_TOKENS_TASK, match: '40 21 * * *' },
+  ...IMPORT_CRON_ITEMS,
+  ...PUSH_CRON_ITEMS,
+  ...SYNC_CRON_ITEMS,
+];
 
 function createWorkerLogger(logger) {
   return new Logger(() => (level, message) => {
@@ -14,9 +25,14 @@ export function startJobRunner(dependencies) {
   return run({
     pgPool: dependencies.pool,
     logger: createWorkerLogger(dependencies.logger),
-    concurrency: 2,
+    concurrency: 4,
     noHandleSignals: true,
-    parsedCronItems: [],
-    taskList: { ...createAccountTasks(dependencies) },
+    parsedCronItems: parseCronItems(CRON_ITEMS),
+    taskList: {
+      ...createAccountTasks(dependencies),
+      ...createImportTasks(dependencies),
+      ...createPushTasks(dependencies),
+      ...createSyncTasks(dependencies),
+    },
   });
 }

@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+import { processOutboxItem } from '@leadlark/domain/sync/processOutboxItem';
+import { findItemStatuses, insertItemResults } from '../repositories/outboxResultRepository.js';
+import { runMemberWrite } from './membershipWrites.js';
+import { filterUuids, loadWorkingSet, persistWorkingSet } from './workingSetService.js';
+
+/** PostgreSQL returns a UUID in lower case, however the client spelled it. */
+function normalizeItemId(item) {
+  return typeof item?.id === 'string' ? item.id.toLowerCase() : null;
+}
+
+/** Applies unvalidated items in order, in one transaction, and returns one result for each. */
+export function applyOutboxBatch(dependencies, membership, { items, sentAt }) {
+  // Read before the write is queued, because waiting time is not clock skew.
+  const now = new Date().toISOString();
+
+  return runMemberWrite(dependencies, membership, async (write, actor) => {
+    const { client, orgId } = write;
+    const { userId } = actor;
+    const itemIds = filterUuids(items.map(normalizeItemId));
+    const statusByItemId = await findItemStatuses(client, { orgId, userId, itemIds });
+    const workingSet = await loadWorkingSet(write, { userId, items });
+    const context = { orgId, actor, now, sentAt, createId: randomUUID };
+
+    const appliedResults = [];
+    const results = items.map(item => {
+      const itemId = normalizeItemId(item);
+      if (statusByItemId.has(itemId)) {
+        return { id: item.id, status: statusByItemId.get(itemId) };
+      }
+      const result = processOutboxItem(workingSet, item, context);
+      // A rejection is not stored, so that a retry can succeed.
+      if (result.status !== 'rejected') {
+        statusByItemId.set(itemId, result.status);
+        appliedResults.push(result);
+      }
+      return result;
+    });
+
+    await persistWorkingSet(dependencies, write, workingSet);
+    await insertItemResults(client, { orgId, userId, results: appliedResults });
+    return results;
+  });
+}
