@@ -52,6 +52,7 @@ export default defineConfig(({ command }) => ({
     rolldownOptions: {
       input: ['index.html', 'app.html'].map(fileName => path.join(PREVIEW_DIRECTORY, fileName)),
       moduleTypes: MODULE_TYPES,
+      checks: { bundlerTimings: false },
     },
   },
 }));
