@@ -26,7 +26,7 @@ export function DateTimeField({
   disabled,
   style,
 }) {
-  // Captured on opening: Android's picker resets its selection whenever it receives new Dates.
+  // Captured on opening, because Android's picker resets its selection when its value changes.
   const [dialogProps, setDialogProps] = useState(null);
   const partNames = mode === 'datetime' ? ['date', 'time'] : [mode];
 

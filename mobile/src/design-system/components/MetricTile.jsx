@@ -7,10 +7,12 @@ import { IconTile } from './IconTile.jsx';
 import { ThemedText } from './ThemedText.jsx';
 
 const MIN_TILE_WIDTH = 136;
+const MAX_FULL_SIZE_VALUE_LENGTH = 7;
 
 export function MetricTile({ label, value, caption, captionTone, icon, tone, onPress, style }) {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const isLongValue = String(value).length > MAX_FULL_SIZE_VALUE_LENGTH;
 
   return (
     <Card
@@ -25,7 +27,12 @@ export function MetricTile({ label, value, caption, captionTone, icon, tone, onP
           {onPress && <ChevronRight size={16} color={colors.textTertiary} />}
         </View>
       )}
-      <ThemedText variant="title" numberOfLines={1} adjustsFontSizeToFit>
+      <ThemedText
+        variant="title"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={isLongValue && styles.longValue}
+      >
         {value}
       </ThemedText>
       <ThemedText variant="label" color="textSecondary">
@@ -48,6 +55,7 @@ export function MetricGrid({ children }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   tile: { flexGrow: 1, flexShrink: 1, gap: spacing.xxs, padding: 14 },
+  longValue: { fontSize: 20 },
   iconRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler } from 'react-native';
 
 /** While `isEnabled`, Android's back button calls `onBack` instead of leaving the screen. */
 export function useAndroidBack(isEnabled, onBack) {
@@ -10,7 +10,7 @@ export function useAndroidBack(isEnabled, onBack) {
   }, [onBack]);
 
   useEffect(() => {
-    if (!isEnabled || Platform.OS !== 'android') {
+    if (!isEnabled) {
       return undefined;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

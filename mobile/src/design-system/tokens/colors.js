@@ -3,7 +3,7 @@ const brandColors = {
   destructive: '#C81E1E',
   textOnPrimary: '#FFFFFF',
   textOnPrimaryMuted: '#EDE6FD',
-  gradientStart: '#7433E0',
+  gradientStart: '#6D29D9',
   gradientEnd: '#45168F',
   gradientHighlight: 'rgba(255, 255, 255, 0.06)',
 };

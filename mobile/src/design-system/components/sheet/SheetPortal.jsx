@@ -1,5 +1,5 @@
-import { Portal } from '@gorhom/portal';
-import { useContext, useEffect, useId, useState } from 'react';
+import { usePortal } from '@gorhom/portal';
+import { useContext, useId, useLayoutEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { RegisterSheetContext } from '../../contexts.js';
 import { useAndroidBack } from '../../hooks/useAndroidBack.js';
@@ -27,7 +27,8 @@ export function SheetPortal({ visible, onClose, ...surfaceProps }) {
 
   useAndroidBack(visible, onClose);
 
-  useEffect(() => {
+  // A layout effect, so that the keyboard is dismissed before an input in the sheet takes focus.
+  useLayoutEffect(() => {
     if (phase === 'closed') {
       return undefined;
     }
@@ -44,15 +45,30 @@ export function SheetPortal({ visible, onClose, ...surfaceProps }) {
     return null;
   }
   return (
-    <Portal key={sheetId} name={sheetId}>
+    <SynchronousPortal key={sheetId} name={sheetId}>
       <RetainedSurface
         key={sheetId}
         sheetId={sheetId}
         visible={visible}
         surfaceProps={{ onClose, ...surfaceProps }}
       />
-    </Portal>
+    </SynchronousPortal>
   );
+}
+
+/**
+ * The library's Portal forwards its children in a passive effect. During fast typing, an input then
+ * receives a stale `value` after a later keystroke and loses characters.
+ */
+function SynchronousPortal({ name, children }) {
+  const { updatePortal, removePortal } = usePortal();
+
+  useLayoutEffect(() => {
+    updatePortal(name, children);
+  }, [children, name, updatePortal]);
+  useLayoutEffect(() => () => removePortal(name), [name, removePortal]);
+
+  return null;
 }
 
 /** Keeps the last visible content while closing, when the caller has often cleared its data. */
