@@ -8,7 +8,7 @@ CREATE TABLE sync_clocks (
 -- The synced_at values of each write transaction. A device whose snapshot is in no range has seen a
 -- transaction that a database restore has undone.
 CREATE TABLE sync_ranges (
-  org_id uuid NOT NULL REFERENCES organizations ON DELETE CASCADE,
+  org_id uuid NOT NULL REFERENCES sync_clocks ON DELETE CASCADE,
   first_synced_at timestamptz NOT NULL,
   last_synced_at timestamptz NOT NULL,
   PRIMARY KEY (org_id, last_synced_at)
