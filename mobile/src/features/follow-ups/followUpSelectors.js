@@ -1,3 +1,4 @@
+import { sortByDueAt } from '@leadlark/domain/calendar';
 import { isFollowUpOverdue } from '@leadlark/domain/followUps';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectRecords } from '../../sync/recordSelectors.js';
@@ -32,4 +33,18 @@ const selectOwnOpenFollowUps = createSelector(
 export const selectOwnOverdueCount = createSelector(
   [selectOwnOpenFollowUps, (state, now) => now],
   (followUps, now) => followUps.filter(followUp => isFollowUpOverdue(followUp, now)).length,
+);
+
+/** Returns `{ open, closed }`: the open follow-ups earliest first, and the others latest first. */
+export const selectLeadFollowUps = createSelector(
+  [state => selectFollowUpsById(state), (state, leadId) => leadId],
+  (followUpsById, leadId) => {
+    const followUps = sortByDueAt(
+      Array.from(followUpsById.values()).filter(followUp => followUp.leadId === leadId),
+    );
+    return {
+      open: followUps.filter(followUp => followUp.state === 'scheduled'),
+      closed: followUps.filter(followUp => followUp.state !== 'scheduled').reverse(),
+    };
+  },
 );
