@@ -6,6 +6,7 @@ import {
   LEAD_STATUS_LABELS,
   ROLE_LABELS,
 } from '@leadlark/domain/labels';
+import { canChangeLeadStatus } from '@leadlark/domain/leadStatus';
 import { createSelector } from '@reduxjs/toolkit';
 import { resolveToneName } from '../../design-system/tokens/tones.js';
 import {
@@ -30,6 +31,14 @@ export const LEAD_STATUS_OPTIONS = LEAD_STATUSES.map(value => ({
   label: LEAD_STATUS_LABELS[value],
   tone: LEAD_STATUS_TONES[value],
 }));
+
+/** The status options, with those disabled that cannot follow currentStatus. */
+export function getStatusOptions(currentStatus) {
+  return LEAD_STATUS_OPTIONS.map(option => ({
+    ...option,
+    disabled: !canChangeLeadStatus(currentStatus, option.value),
+  }));
+}
 
 export const LEAD_PRIORITY_OPTIONS = LEAD_PRIORITIES.map(value => ({
   value,

@@ -21,3 +21,20 @@ export function getLeadCategory(lead, categoriesById) {
   const category = categoriesById.get(lead.categoryId);
   return category && !category.deleted ? category : null;
 }
+
+/** Returns the lead, or the lead that it was merged into. Returns null if that is deleted or absent. */
+export function selectAvailableLead(state, leadId, orgId) {
+  const lead = selectLeadsById(state, orgId).get(leadId);
+  if (lead?.mergedIntoId) {
+    return selectAvailableLead(state, lead.mergedIntoId, orgId);
+  }
+  return lead && !lead.deleted ? lead : null;
+}
+
+export const selectOpenFollowUpIds = createSelector(
+  [state => selectRecords(state).followUp, (state, leadId) => leadId],
+  (followUpsById, leadId) =>
+    Array.from(followUpsById.values())
+      .filter(followUp => followUp.leadId === leadId && followUp.state === 'scheduled')
+      .map(followUp => followUp.id),
+);

@@ -1,0 +1,3 @@
+export function getMemberName(membersByUserId, userId) {
+  return membersByUserId.get(userId)?.displayName || 'A former teammate';
+}
