@@ -1,0 +1,38 @@
+// The universal build sizes its buffers from the ZIP central directory, which is the part that
+// assertUncompressedSize checks. The Node build trusts the local headers instead.
+import readExcelFile from 'read-excel-file/universal';
+import { ImportFileError } from './importFileError.js';
+import { assertUncompressedSize, listZipEntries } from './zipArchive.js';
+
+const MAX_UNCOMPRESSED_BYTES = 80 * 1024 * 1024;
+
+/** A date cell has no time zone. read-excel-file puts its wall time in the Date's UTC fields. */
+function formatDateCell(date) {
+  // The cell is a fraction of a day, so 10:00 can arrive as 09:59:59.999.
+  const roundedDate = new Date(Math.round(date.getTime() / 1000) * 1000);
+  return (roundedDate.toJSON() ?? '').slice(0, 19).replace('T00:00:00', '').replace('T', ' ');
+}
+
+function convertCell(cell) {
+  if (cell instanceof Date) {
+    return formatDateCell(cell);
+  }
+  return typeof cell === 'number' ? cell : String(cell ?? '');
+}
+
+/** Returns `[{ name, rows }]`. Each cell is a string or a number. */
+export async function readWorkbook(buffer) {
+  const entries = await listZipEntries(buffer);
+  if (!entries.some(entry => entry.path === 'xl/workbook.xml')) {
+    throw new ImportFileError('file_format_unsupported', 'ZIP archive is not an XLSX workbook');
+  }
+  assertUncompressedSize(entries, MAX_UNCOMPRESSED_BYTES);
+
+  const sheets = await readExcelFile(buffer).catch(error => {
+    throw new ImportFileError('file_unreadable', `XLSX workbook is damaged: ${error.message}`);
+  });
+  return sheets.map(({ sheet, data }) => ({
+    name: sheet,
+    rows: data.map(cells => cells.map(convertCell)),
+  }));
+}

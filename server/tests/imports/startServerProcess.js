@@ -1,0 +1,32 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import supertest from 'supertest';
+
+/** Starts the server in its own process, which can be killed and whose memory can be measured. */
+export async function startServerProcess(databaseUrl) {
+  const child = fork(new URL('./serverProcessEntry.js', import.meta.url), {
+    env: { ...process.env, DATABASE_URL: databaseUrl },
+  });
+  const exitPromise = once(child, 'exit');
+  const [url] = await once(child, 'message');
+
+  return {
+    request(method, path, { accessToken = '', orgId = '' } = {}) {
+      const client = supertest(url);
+      return client[method.toLowerCase()](path)
+        .auth(accessToken, { type: 'bearer' })
+        .set('X-Org-Id', orgId);
+    },
+
+    async getResourceUsage() {
+      child.send('resourceUsage');
+      const [resourceUsage] = await once(child, 'message');
+      return resourceUsage;
+    },
+
+    async killProcess() {
+      child.kill('SIGKILL');
+      await exitPromise;
+    },
+  };
+}
