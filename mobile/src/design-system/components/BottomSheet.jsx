@@ -2,6 +2,7 @@ import { BottomSheetFlatList, BottomSheetScrollView } from '@gorhom/bottom-sheet
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SheetContentContext } from '../contexts.js';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible.js';
 import { spacing } from '../tokens/layout.js';
 import { SheetPortal } from './sheet/SheetPortal.jsx';
 
@@ -28,10 +29,12 @@ export function ListBottomSheet({ listProps, ...sheetProps }) {
 }
 
 function SheetScrollView({ padded, children }) {
-  const { bottomPadding } = useContext(SheetContentContext);
+  const { bottomPadding, footer, footerHeight } = useContext(SheetContentContext);
+  // The footer overlaps the scroll view, so the platform would count a focused input under it as visible.
+  const marginBottom = useIsKeyboardVisible() && footer ? footerHeight : 0;
 
   return (
-    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+    <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={{ marginBottom }}>
       <View style={[padded && styles.padded, { paddingBottom: bottomPadding }]}>{children}</View>
     </BottomSheetScrollView>
   );

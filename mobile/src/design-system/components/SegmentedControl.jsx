@@ -44,6 +44,7 @@ const SEGMENT_INSET = 3;
 const createStyles = ({ colors, elevation, radii, sizes, spacing }) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: radii.control,
     backgroundColor: colors.surfaceMuted,
   },

@@ -49,8 +49,17 @@ export function SheetSurface({
   }
 
   const content = useMemo(
-    () => ({ title, subtitle, toolbar, footer, onClose, bottomPadding, setFooterHeight }),
-    [title, subtitle, toolbar, footer, onClose, bottomPadding],
+    () => ({
+      title,
+      subtitle,
+      toolbar,
+      footer,
+      onClose,
+      bottomPadding,
+      footerHeight,
+      setFooterHeight,
+    }),
+    [title, subtitle, toolbar, footer, onClose, bottomPadding, footerHeight],
   );
 
   // android_keyboardInputMode keeps its default, so the library moves the sheet above the keyboard:
