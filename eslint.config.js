@@ -164,7 +164,11 @@ export default [
   },
   {
     name: 'database access',
-    files: ['server/src/{database,repositories}/**/*.js', 'server/migrations/*.js', 'dev/database/**/*.js'],
+    files: [
+      'server/src/{database,repositories}/**/*.js',
+      'server/migrations/*.js',
+      'dev/database/**/*.js',
+    ],
     rules: { 'no-restricted-syntax': ['error', XLSX_READ_SYNTAX] },
   },
   {
