@@ -1,0 +1,109 @@
+import assert from 'node:assert/strict';
+import { after, before, beforeEach, test } from 'node:test';
+import { addDays } from 'date-fns/addDays';
+import { createInboxPushSender } from '../../src/push/createInboxPushSender.js';
+import { pruneExpiredRows } from '../../src/services/pruningService.js';
+import { changeMember, createTestOwner, createTestTeam } from '../support/accounts.js';
+import { createLead, listIds, pullPage } from '../support/syncClient.js';
+import { startTestServer } from '../support/testServer.js';
+
+let server;
+let team;
+
+before(async () => {
+  server = await startTestServer({ pushSender: createInboxPushSender() });
+});
+beforeEach(async () => {
+  team = await createTestTeam(server);
+});
+after(() => server.close());
+
+/** Returns a page whose snapshot includes a write that the clock and the range log have lost. */
+async function pullPageBeforeRestore(actor) {
+  const { snapshotAt: backupClock } = await pullPage(server, actor);
+  await createLead(server, actor);
+  const page = await pullPage(server, actor);
+  await server.pool.query(
+    `WITH clock AS (UPDATE sync_clocks SET synced_at = $2 WHERE org_id = $1)
+     DELETE FROM sync_ranges WHERE org_id = $1 AND last_synced_at > $2`,
+    [actor.orgId, backupClock],
+  );
+  return page;
+}
+
+test('answers database_restored with a full pull when the snapshot is ahead of the clock', async () => {
+  const stalePage = await pullPageBeforeRestore(team.owner);
+
+  const page = await pullPage(server, team.owner, stalePage);
+
+  assert.equal(page.resetReason, 'database_restored');
+  assert.equal(page.changes.membership.length, 4);
+});
+
+test('answers database_restored when later writes have moved the clock past the snapshot', async () => {
+  const stalePage = await pullPageBeforeRestore(team.owner);
+  await createLead(server, team.manager);
+
+  const page = await pullPage(server, team.owner, stalePage);
+
+  assert.equal(page.resetReason, 'database_restored');
+});
+
+test('resets only on the first page after a restore', async () => {
+  const stalePage = await pullPageBeforeRestore(team.owner);
+  const resetPage = await pullPage(server, team.owner, stalePage, { limit: 1 });
+
+  const nextPage = await pullPage(server, team.owner, resetPage);
+
+  assert.deepEqual([resetPage.resetReason, nextPage.resetReason], ['database_restored', null]);
+});
+
+test('answers role_changed with the leads of the new scope', async () => {
+  const leadId = await createLead(server, team.otherAgent);
+  const stalePage = await pullPage(server, team.agent);
+  await changeMember(server, team.owner, team.agent, { role: 'manager' }).expect(200);
+
+  const page = await pullPage(server, team.agent, stalePage);
+
+  assert.equal(page.resetReason, 'role_changed');
+  assert.deepEqual(listIds(page.changes.lead), [leadId]);
+});
+
+test('resets only on the first page after a role change', async () => {
+  const stalePage = await pullPage(server, team.manager);
+  await changeMember(server, team.owner, team.manager, { role: 'agent' }).expect(200);
+  const resetPage = await pullPage(server, team.manager, stalePage, { limit: 1 });
+
+  const nextPage = await pullPage(server, team.manager, resetPage);
+
+  assert.deepEqual([resetPage.resetReason, nextPage.resetReason], ['role_changed', null]);
+});
+
+test("does not reset for another member's role change", async () => {
+  const firstPage = await pullPage(server, team.otherAgent);
+  await changeMember(server, team.owner, team.agent, { role: 'manager' }).expect(200);
+
+  const page = await pullPage(server, team.otherAgent, firstPage);
+
+  assert.equal(page.resetReason, null);
+});
+
+test("does not reset for a new organization's first snapshot", async () => {
+  const owner = await createTestOwner(server);
+  const firstPage = await pullPage(server, owner);
+  await createLead(server, owner);
+
+  const page = await pullPage(server, owner, firstPage);
+
+  assert.equal(page.resetReason, null);
+});
+
+test('does not reset for a snapshot whose range has been pruned', async () => {
+  const firstPage = await pullPage(server, team.owner);
+  await createLead(server, team.owner);
+  await pruneExpiredRows(server, addDays(new Date(), 181).toISOString());
+
+  const page = await pullPage(server, team.owner, firstPage);
+
+  assert.equal(page.resetReason, null);
+});
