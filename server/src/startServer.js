@@ -3,6 +3,7 @@ import { createApp } from './createApp.js';
 import { runMigrations } from './database/runMigrations.js';
 import { startHttpServer } from './httpServer.js';
 import { startJobRunner } from './jobs/startJobRunner.js';
+import { requireHttpsUpgrade } from './middleware/requireHttps.js';
 import { createRealtimeServer } from './realtime/createRealtimeServer.js';
 import { createAccountRateLimiters } from './services/accountRateLimiters.js';
 
@@ -30,6 +31,9 @@ export async function startServer({ config, pool, mailer, pushSender, logger = c
 
   // Socket.IO wraps the request listeners that exist when it attaches, so Express comes first.
   httpServer.on('request', createApp(dependencies));
+  if (!config.allowHttp) {
+    httpServer.on('upgrade', requireHttpsUpgrade);
+  }
   await realtime.attach(httpServer);
   const jobRunner = await startJobRunner(dependencies);
 

@@ -7,3 +7,12 @@ export function requireHttps(request, response, next) {
   }
   next();
 }
+
+/** A listener for the HTTP server's 'upgrade' event, which Express never sees. */
+export function requireHttpsUpgrade(request, socket) {
+  // Some proxies report a secure WebSocket as wss.
+  const isForwardedFromHttps = /^(https|wss)\b/.test(request.headers['x-forwarded-proto'] ?? '');
+  if (!socket.encrypted && !isForwardedFromHttps) {
+    socket.destroy();
+  }
+}

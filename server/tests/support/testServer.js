@@ -1,6 +1,7 @@
 import supertest from 'supertest';
 import { createTemporaryDatabase } from '../../../dev/database/createTemporaryDatabase.js';
 import { createPool } from '../../src/database/createPool.js';
+import { createInboxPushSender } from '../../src/push/createInboxPushSender.js';
 import { startServer } from '../../src/startServer.js';
 import { createRecordingLogger } from './recordingLogger.js';
 
@@ -30,7 +31,7 @@ export async function startTestServer({
   config,
   databaseUrl,
   mailer = createRecordingMailer(),
-  pushSender,
+  pushSender = createInboxPushSender(),
 } = {}) {
   const database = databaseUrl ? { url: databaseUrl } : await createTemporaryDatabase();
   const logger = createRecordingLogger();

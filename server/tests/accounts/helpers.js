@@ -1,0 +1,22 @@
+import { waitUntil } from '../support/waitUntil.js';
+
+/** Pulls everything, or what has changed since previousPull. */
+export async function pullChanges(server, member, previousPull = {}) {
+  const query = { since: previousPull.cursor, snapshotAt: previousPull.snapshotAt };
+  const { body } = await server.request('GET', '/sync', member).query(query).expect(200);
+  return body;
+}
+
+export async function requestResetToken(server, { email }) {
+  const { sentMessages } = server.mailer;
+  const previousCount = sentMessages.length;
+  await server.request('POST', '/auth/reset').send({ email }).expect(202);
+  const message = await waitUntil(() =>
+    sentMessages.slice(previousCount).find(({ to }) => to === email),
+  );
+  return message.text.match(/token=([\w-]+)/)[1];
+}
+
+export function submitForm(server, path, fields) {
+  return server.request('POST', path).type('form').send(fields);
+}
