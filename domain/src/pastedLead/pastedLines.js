@@ -1,0 +1,36 @@
+import { normalizeNumericText } from '../text.js';
+
+/** U+200C and U+200D are not listed, because Indic names and emoji need them. */
+const DIRECTION_MARKS = /[\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
+/** Copying several messages prefixes each: `[13/04, 10:15 am] Asha: ` or `13/04/26, 10:15 - Asha: `. */
+const CHAT_PREFIX =
+  /^(?:\[[\d\s,:./apm-]{8,30}\]|\d[\d/.]{5,9},\s[\d\s:.apm]{4,14}\s-)\s([^:]+):\s*/i;
+const FORWARDING_NOTICE = /^\W*forwarded( many times| message)?\W*$/i;
+const BOLD_MARKUP = /\*(\p{L}[^*]*)\*/gu;
+/** Separates the fields of `Name: Asha, Mobile: 98000 00001 | Pune`. */
+const FIELD_SEPARATOR = /\||[,;]\s(?=[\p{L} .-]{1,20}:\s)/u;
+const LABELED_VALUE = /^[^\p{L}\p{N}]*(\p{L}[\p{L}\p{M} .'’_-]{0,24}?)\s*(?::-?|=|[-–]\s)\s*(.+)$/u;
+
+function parseLine(text) {
+  const [, label = '', value = text] = LABELED_VALUE.exec(text) ?? [];
+  return { text, label: label.toLowerCase().replaceAll('_', ' '), value };
+}
+
+/**
+ * Returns the lines of pastedText as `{ text, label, value }`, and the senders that WhatsApp's prefixes
+ * name. A line without a label has an empty label, and its text as the value.
+ */
+export function splitPastedText(pastedText) {
+  const cleanText = pastedText
+    .replace(DIRECTION_MARKS, '')
+    .replace(/\p{Nd}|\p{Zs}/gu, character => normalizeNumericText(character));
+  const rawLines = cleanText.split(/\r\n|[\r\n]/).map(line => line.trim());
+  const senders = rawLines.map(line => CHAT_PREFIX.exec(line)?.[1]).filter(Boolean);
+  const lines = rawLines
+    .map(line => line.replace(CHAT_PREFIX, '').replace(BOLD_MARKUP, '$1'))
+    .flatMap(line => line.split(FIELD_SEPARATOR))
+    .map(line => line.trim())
+    .filter(line => line !== '' && !FORWARDING_NOTICE.test(line))
+    .map(parseLine);
+  return { lines, senders };
+}
