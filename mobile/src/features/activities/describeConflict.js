@@ -43,7 +43,8 @@ const ENTITY_NAMES = {
   organization: 'organization',
 };
 
-function formatFieldValue(field, value, context) {
+/** context is that of describeActivity. */
+export function formatFieldValue(field, value, context) {
   if (value == null || value.length === 0) {
     return field === 'assigneeId' ? 'Unassigned' : 'Empty';
   }
