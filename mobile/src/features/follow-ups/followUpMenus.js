@@ -37,7 +37,7 @@ export function buildActionMenu({ followUp, lead, actions, now }) {
         label: 'WhatsApp',
         icon: MessageCircle,
         tone: 'green',
-        onPress: () => actions.composeWhatsApp(lead),
+        onPress: () => actions.composeWhatsApp(lead, followUp),
       },
       {
         label: 'Edit follow-up',

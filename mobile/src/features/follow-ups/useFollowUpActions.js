@@ -62,8 +62,12 @@ export function useFollowUpActions() {
       reopenFollowUp: ({ id }) =>
         dispatchWithToast(reopenFollowUp(id), { successMessage: 'Follow-up reopened' }),
       callLead: (lead, followUp) => callLead(lead, { followUpId: followUp.id }),
-      composeWhatsApp: lead =>
-        navigation.navigate(ROUTES.composeMessage, { leadId: lead.id, channel: 'whatsapp' }),
+      composeWhatsApp: (lead, followUp) =>
+        navigation.navigate(ROUTES.composeMessage, {
+          leadId: lead.id,
+          channel: 'whatsapp',
+          followUpId: followUp.id,
+        }),
       openLead: lead => navigation.navigate(ROUTES.leadDetail, { leadId: lead.id }),
       openForm: params => navigation.navigate(ROUTES.followUpForm, params),
       openMenu: ({ id }) => setSheet({ name: 'menu', followUpId: id }),

@@ -24,7 +24,7 @@ function ContactButton({ followUp, lead, actions }) {
         label={`WhatsApp ${lead.name}`}
         variant="tinted"
         tone="green"
-        onPress={() => actions.composeWhatsApp(lead)}
+        onPress={() => actions.composeWhatsApp(lead, followUp)}
       />
     );
   }
@@ -123,5 +123,12 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xxs,
     paddingRight: spacing.sm,
     paddingVertical: 10,
+  },
+  statusRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xxs,
   },
 });
