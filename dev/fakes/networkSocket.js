@@ -1,5 +1,6 @@
-// In a browser build, socket.io-client exports the browser's transport under this name.
-import { io, NodeWebSocket as WebSocketTransport } from 'socket.io-client';
+// In a browser build, engine.io-client exports the browser's transport under this name.
+import { NodeWebSocket as WebSocketTransport } from 'engine.io-client';
+import { io } from 'socket.io-client';
 
 /** Connects to a real Socket.IO server through a transport that airplane mode interrupts. */
 export function createNetworkSocketConnector(deviceState) {
