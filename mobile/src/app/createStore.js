@@ -1,5 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { sessionReducer } from '../features/auth/sessionSlice.js';
+import { leadListReducer } from '../features/lead-list/leadListSlice.js';
 import { preferencesReducer } from '../features/settings/preferencesSlice.js';
 import { navigationReducer } from '../navigation/navigationSlice.js';
 import { replicasReducer } from '../sync/replicasSlice.js';
@@ -10,6 +11,7 @@ export function createStore(dependencies) {
   return configureStore({
     reducer: {
       device: deviceReducer,
+      leadList: leadListReducer,
       navigation: navigationReducer,
       preferences: preferencesReducer,
       replicas: replicasReducer,

@@ -1,3 +1,51 @@
-export function LeadListScreen() {
-  return null;
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { FloatingActionButton } from '../../../design-system/components/FloatingActionButton.jsx';
+import { ScreenContainer } from '../../../design-system/components/ScreenContainer.jsx';
+import { spacing } from '../../../design-system/tokens/layout.js';
+import { useNow } from '../../../hooks/useNow.js';
+import { ROUTES } from '../../../navigation/routeNames.js';
+import { useLeadSelection } from '../../bulk-actions/useLeadSelection.js';
+import { selectLeads } from '../../leads/leadSelectors.js';
+import { SyncBanner } from '../../sync-status/components/SyncBanner.jsx';
+import { UnassignedLeadsBanner } from '../../team/components/UnassignedLeadsBanner.jsx';
+import { EmptyLeadList } from '../components/EmptyLeadList.jsx';
+import { LeadFilterBar } from '../components/LeadFilterBar.jsx';
+import { LeadList } from '../components/LeadList.jsx';
+import { LeadListHeader } from '../components/LeadListHeader.jsx';
+import { selectFilteredLeads } from '../leadListSelectors.js';
+
+export function LeadListScreen({ navigation }) {
+  const now = useNow();
+  const leads = useSelector(state => selectFilteredLeads(state, now));
+  const leadCount = useSelector(state => selectLeads(state).length);
+  const listState = useSelector(state => state.leadList);
+  const selection = useLeadSelection(leads);
+
+  return (
+    <ScreenContainer>
+      <LeadListHeader
+        leadCount={leadCount}
+        resultCount={leads.length}
+        onStartSelection={selection.selectNone}
+      />
+      {leadCount > 0 && <LeadFilterBar resultCount={leads.length} />}
+      <SyncBanner style={styles.banner} />
+      <UnassignedLeadsBanner style={styles.banner} />
+      {leads.length > 0 ? (
+        <LeadList leads={leads} selection={selection} scrollResetKey={listState} />
+      ) : (
+        <EmptyLeadList />
+      )}
+      <FloatingActionButton
+        aboveTabBar
+        label="Add lead"
+        onPress={() => navigation.navigate(ROUTES.leadForm)}
+      />
+    </ScreenContainer>
+  );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
+});

@@ -1,0 +1,105 @@
+import { formatPhoneNumber } from '@leadlark/domain/phoneNumbers';
+import { useNavigation } from '@react-navigation/native';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Phone from 'lucide-react-native/icons/phone';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../../design-system/components/Avatar.jsx';
+import { SelectionMark } from '../../../design-system/components/SelectionMark.jsx';
+import { SwipeableRow } from '../../../design-system/components/SwipeableRow.jsx';
+import { ThemedText } from '../../../design-system/components/ThemedText.jsx';
+import { spacing } from '../../../design-system/tokens/layout.js';
+import { ROUTES } from '../../../navigation/routeNames.js';
+import { useCallLead } from '../../calls/useCallLead.js';
+import { LeadStatusBadge } from '../../leads/components/LeadStatusBadge.jsx';
+import { SyncMark } from '../../sync-status/components/SyncMark.jsx';
+import { useLeadSummary } from '../useLeadSummary.js';
+import { NextFollowUpLabel } from './NextFollowUpLabel.jsx';
+import { PriorityIndicator } from './PriorityIndicator.jsx';
+import { SelectableLeadCard } from './SelectableLeadCard.jsx';
+
+const AVATAR_SIZE = 44;
+
+/** cardProps go to SelectableLeadCard. */
+export const LeadListItem = memo(function LeadListItem({ lead, ...cardProps }) {
+  const navigation = useNavigation();
+  const callLead = useCallLead();
+  const { assigneeName, valueText, dueText, isOverdue, accessibilityText } = useLeadSummary(lead);
+  const swipeActions = [
+    { label: 'Call', icon: Phone, tone: 'violet', onPress: () => callLead(lead) },
+    {
+      label: 'WhatsApp',
+      icon: MessageCircle,
+      tone: 'green',
+      onPress: () =>
+        navigation.navigate(ROUTES.composeMessage, { leadId: lead.id, channel: 'whatsapp' }),
+    },
+  ];
+
+  return (
+    <SwipeableRow itemId={lead.id} actions={swipeActions} enabled={!cardProps.isSelecting}>
+      {accessibilityProps => (
+        <SelectableLeadCard
+          lead={lead}
+          aria-valuetext={accessibilityText}
+          style={styles.card}
+          {...accessibilityProps}
+          {...cardProps}
+        >
+          <View style={styles.leading}>
+            {cardProps.isSelecting ? (
+              <SelectionMark checked={cardProps.isSelected} />
+            ) : (
+              <Avatar name={lead.name} size={AVATAR_SIZE} />
+            )}
+          </View>
+          <View style={styles.content}>
+            <View style={styles.titleRow}>
+              <ThemedText variant="subheading" numberOfLines={1} style={styles.name}>
+                {lead.name}
+              </ThemedText>
+              <PriorityIndicator priority={lead.priority} />
+            </View>
+            <ThemedText variant="caption" color="textSecondary" numberOfLines={1}>
+              {[formatPhoneNumber(lead.phone), assigneeName].filter(Boolean).join(' · ')}
+            </ThemedText>
+            <View style={styles.detailRow}>
+              <LeadStatusBadge status={lead.status} />
+              {valueText && <ThemedText variant="captionBold">{valueText}</ThemedText>}
+              <SyncMark recordId={lead.id} />
+              {dueText && (
+                <NextFollowUpLabel
+                  dueText={dueText}
+                  isOverdue={isOverdue}
+                  style={styles.followUp}
+                />
+              )}
+            </View>
+          </View>
+        </SelectableLeadCard>
+      )}
+    </SwipeableRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: spacing.md, padding: spacing.md },
+  leading: {
+    width: AVATAR_SIZE,
+    height: AVATAR_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  content: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flex: 1 },
+  detailRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+    marginTop: spacing.sm,
+  },
+  followUp: { marginLeft: 'auto' },
+});
