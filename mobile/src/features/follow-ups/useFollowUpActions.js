@@ -43,8 +43,12 @@ export function useFollowUpActions() {
         );
       },
       async completeFollowUp({ id, leadId }) {
-        await dispatchWithUndo(completeFollowUp(id), reopenFollowUp(id), 'Follow-up done');
-        if (!selectNextFollowUpsByLeadId(store.getState()).has(leadId)) {
+        const isSaved = await dispatchWithUndo(
+          completeFollowUp(id),
+          reopenFollowUp(id),
+          'Follow-up done',
+        );
+        if (isSaved && !selectNextFollowUpsByLeadId(store.getState()).has(leadId)) {
           setSheet({ name: 'next', followUpId: id });
         }
       },

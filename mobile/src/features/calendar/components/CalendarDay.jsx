@@ -71,6 +71,7 @@ const createStyles = ({ colors, radii, sizes, spacing, tones }) => ({
   },
   cell: {
     width: 40,
+    maxWidth: '86%',
     minHeight: 40,
     alignItems: 'center',
     paddingTop: 6,

@@ -1,16 +1,14 @@
-import { getSuggestedDueAt, DISMISSAL_DAYS } from '@leadlark/domain/suggestions';
+import { DISMISSAL_DAYS, getSuggestedDueAt } from '@leadlark/domain/suggestions';
 import { getElapsedDays } from '@leadlark/domain/timestamps';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../../design-system/components/Avatar.jsx';
 import { Button } from '../../../design-system/components/Button.jsx';
 import { Card } from '../../../design-system/components/Card.jsx';
-import { SettingsRow } from '../../../design-system/components/SettingsRow.jsx';
 import { ThemedText } from '../../../design-system/components/ThemedText.jsx';
 import { spacing } from '../../../design-system/tokens/layout.js';
 import { formatRelativeDateTime } from '../../../formatting/dates.js';
 import { formatCount } from '../../../formatting/text.js';
 import { useDispatchWithToast } from '../../../hooks/useDispatchWithToast.js';
-import { LeadStatusBadge } from '../../leads/components/LeadStatusBadge.jsx';
+import { LeadSummaryRow } from '../../follow-ups/components/LeadSummaryRow.jsx';
 import { dismissSuggestion, restoreSuggestion } from '../calendarThunks.js';
 
 function describeReason({ lead, idleSince }, now) {
@@ -37,17 +35,14 @@ export function SuggestionCard({ suggestion, now, actions }) {
 
   return (
     <Card padded={false}>
-      <SettingsRow
-        label={lead.name}
+      <LeadSummaryRow
+        lead={lead}
         description={describeReason(suggestion, now)}
-        leading={<Avatar name={lead.name} size={36} />}
-        trailing={<LeadStatusBadge status={lead.status} />}
-        showChevron={false}
         onPress={() => actions.openLead(lead)}
         style={styles.lead}
       />
       <View style={styles.footer}>
-        <ThemedText variant="label" color="textSecondary">
+        <ThemedText variant="label">
           {formatRelativeDateTime(getSuggestedDueAt(lead, now), now)}
         </ThemedText>
         <View style={styles.buttons}>
@@ -72,7 +67,7 @@ export function SuggestionCard({ suggestion, now, actions }) {
 }
 
 const styles = StyleSheet.create({
-  lead: { paddingHorizontal: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  lead: { paddingHorizontal: spacing.md, paddingTop: spacing.md, paddingBottom: 0 },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

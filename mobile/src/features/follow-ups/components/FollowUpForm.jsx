@@ -3,22 +3,20 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import { v4 as createUuid } from 'uuid';
-import { Avatar } from '../../../design-system/components/Avatar.jsx';
 import { Button } from '../../../design-system/components/Button.jsx';
 import { Card } from '../../../design-system/components/Card.jsx';
 import { FormContainer } from '../../../design-system/components/FormContainer.jsx';
 import { FormChipGroup, FormTextField } from '../../../design-system/components/FormFields.jsx';
-import { SettingsRow } from '../../../design-system/components/SettingsRow.jsx';
 import { showToast } from '../../../design-system/toast.js';
 import { DiscardChangesSheet } from '../../../forms/DiscardChangesSheet.jsx';
 import { SubmitErrorBanner } from '../../../forms/SubmitErrorBanner.jsx';
 import { useUnsavedForm } from '../../../forms/useUnsavedForm.js';
 import { useValidatedForm } from '../../../forms/useValidatedForm.js';
-import { LeadStatusBadge } from '../../leads/components/LeadStatusBadge.jsx';
 import { followUpFormSchema } from '../followUpFormSchema.js';
 import { FOLLOW_UP_TYPE_OPTIONS } from '../followUpOptions.js';
 import { editFollowUp, scheduleFollowUp } from '../followUpThunks.js';
 import { FollowUpTimeField } from './FollowUpTimeField.jsx';
+import { LeadSummaryRow } from './LeadSummaryRow.jsx';
 
 /** Edits followUp or, without it, creates a follow-up that starts with initialDueAt. */
 export function FollowUpForm({ lead, followUp, initialDueAt = null, onSaved }) {
@@ -60,12 +58,7 @@ export function FollowUpForm({ lead, followUp, initialDueAt = null, onSaved }) {
   return (
     <FormContainer footer={footer}>
       <Card padded={false}>
-        <SettingsRow
-          label={lead.name}
-          description={formatPhoneNumber(lead.phone)}
-          leading={<Avatar name={lead.name} />}
-          trailing={<LeadStatusBadge status={lead.status} />}
-        />
+        <LeadSummaryRow lead={lead} description={formatPhoneNumber(lead.phone)} />
       </Card>
       <FollowUpTimeField
         value={field.value}
