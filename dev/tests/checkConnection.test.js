@@ -6,7 +6,7 @@ import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 
-const SCRIPT_PATH = fileURLToPath(new URL('./checkConnection.js', import.meta.url));
+const SCRIPT_PATH = fileURLToPath(new URL('../database/checkConnection.js', import.meta.url));
 
 function runScript(databaseUrl) {
   return promisify(execFile)(process.execPath, [SCRIPT_PATH], {
