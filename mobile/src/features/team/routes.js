@@ -1,1 +1,4 @@
-export const TEAM_ROUTES = [];
+import { ROUTES } from '../../navigation/routeNames.js';
+import { TeamScreen } from './screens/TeamScreen.jsx';
+
+export const TEAM_ROUTES = [{ name: ROUTES.team, component: TeamScreen }];

@@ -1,15 +1,21 @@
+import { ROLES } from '@leadlark/domain/constants';
 import { createSelector } from '@reduxjs/toolkit';
 import { sortByText } from '../../formatting/text.js';
 import { selectLeads } from '../leads/leadSelectors.js';
-import { selectMembersByUserId } from '../organizations/organizationSelectors.js';
+import {
+  selectActiveMembers,
+  selectMembersByUserId,
+} from '../organizations/organizationSelectors.js';
 
-export const selectLeadCountsByAssigneeId = createSelector([state => selectLeads(state)], leads => {
-  const leadCounts = new Map();
-  for (const { assigneeId } of leads) {
-    leadCounts.set(assigneeId, (leadCounts.get(assigneeId) ?? 0) + 1);
-  }
-  return leadCounts;
-});
+/** The owner, then managers, then agents, each by name. */
+export const selectActiveMembersByRole = createSelector([selectActiveMembers], members =>
+  ROLES.flatMap(role => members.filter(member => member.role === role)),
+);
+
+export const selectAssignedLeads = createSelector(
+  [state => selectLeads(state), (state, userId) => userId],
+  (leads, userId) => leads.filter(lead => lead.assigneeId === userId),
+);
 
 const selectMembersWithoutAccess = createSelector([selectMembersByUserId], membersByUserId =>
   sortByText(

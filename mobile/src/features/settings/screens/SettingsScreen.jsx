@@ -8,7 +8,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Shapes from 'lucide-react-native/icons/shapes';
+import Folder from 'lucide-react-native/icons/folder';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
@@ -36,7 +36,7 @@ const INVITE_LINK = { label: 'Invite a teammate', icon: UserPlus, route: ROUTES.
 
 const ORGANIZATION_LINKS = [
   { label: 'Message templates', icon: MessageSquareText, route: ROUTES.templates },
-  { label: 'Categories', icon: Shapes, route: ROUTES.categories },
+  { label: 'Categories', icon: Folder, route: ROUTES.categories },
   { label: 'Tags', icon: Tag, route: ROUTES.tags },
   {
     label: 'Organization details',
@@ -64,11 +64,11 @@ const REMINDER_LINKS = [
 const MANAGER_DATA_LINKS = [
   { label: 'Website form', icon: Globe, route: ROUTES.websiteForm },
   { label: 'Duplicates', icon: Copy, route: ROUTES.duplicateList },
-  { label: 'Import leads', icon: FileDown, route: ROUTES.leadImport },
+  { label: 'Import leads', icon: FileUp, route: ROUTES.leadImport },
 ];
 
 const DATA_LINKS = [
-  { label: 'Export', icon: FileUp, route: ROUTES.export },
+  { label: 'Export', icon: FileDown, route: ROUTES.export },
   { label: 'Trash', icon: Trash, route: ROUTES.trash },
   { label: 'Sync status', icon: RefreshCw, trailing: <UnsyncedBadge />, route: ROUTES.syncStatus },
 ];

@@ -4,7 +4,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Phone from 'lucide-react-native/icons/phone';
-import Shapes from 'lucide-react-native/icons/shapes';
+import Folder from 'lucide-react-native/icons/folder';
 import Tag from 'lucide-react-native/icons/tag';
 import User from 'lucide-react-native/icons/user';
 import { StyleSheet, View } from 'react-native';
@@ -22,7 +22,7 @@ const ICONS_BY_ENTITY = {
   followUp: CalendarClock,
   message: MessageCircle,
   activity: Phone,
-  category: Shapes,
+  category: Folder,
   tag: Tag,
   template: MessageSquareText,
   savedView: Bookmark,

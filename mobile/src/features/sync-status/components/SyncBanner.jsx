@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Banner } from '../../../design-system/components/Banner.jsx';
@@ -18,6 +17,7 @@ import {
 } from '../../../sync/syncSelectors.js';
 import { describeFirstSyncProgress } from '../syncMessages.js';
 import { selectFailedEntries } from '../syncStatusSelectors.js';
+import { OfflineBanner } from './OfflineBanner.jsx';
 
 function useReviewAction() {
   const navigation = useNavigation();
@@ -88,9 +88,7 @@ export function SyncBanner({ recordId, style }) {
   }
   return (
     <View style={[styles.banners, style]}>
-      {isOffline && (
-        <Banner tone="slate" icon={CloudOff} message="You're offline. Changes will sync later." />
-      )}
+      {isOffline && <OfflineBanner consequence="Changes will sync later." />}
       {!isOffline && !hasCompletedFirstSync && <FirstSyncBanner />}
       {hasFailures && <FailureBanner entries={failedEntries} />}
       {recoveredCount > 0 && <RecoveryBanner recordCount={recoveredCount} />}

@@ -4,13 +4,15 @@ import { Banner } from '../../../design-system/components/Banner.jsx';
 import { formatCount } from '../../../formatting/text.js';
 import { ROUTES } from '../../../navigation/routeNames.js';
 import { selectCanManage } from '../../organizations/organizationSelectors.js';
-import { selectLeadCountsByAssigneeId, selectMembersToReassign } from '../teamSelectors.js';
+import { selectLeadCountsByAssigneeId } from '../../settings/leadCountSelectors.js';
+import { selectMembersToReassign } from '../teamSelectors.js';
 
 function selectNextMemberToReassign(state) {
   return selectCanManage(state) ? selectMembersToReassign(state)[0] : undefined;
 }
 
-export function UnassignedLeadsBanner({ style }) {
+/** Without onReassign(member), the action opens the reassignment on the Team screen. */
+export function UnassignedLeadsBanner({ onReassign, style }) {
   const navigation = useNavigation();
   const member = useSelector(selectNextMemberToReassign);
   const leadCount = useSelector(state =>
@@ -19,11 +21,20 @@ export function UnassignedLeadsBanner({ style }) {
   if (!member) {
     return null;
   }
+
+  function startReassignment() {
+    if (onReassign) {
+      onReassign(member);
+    } else {
+      navigation.navigate(ROUTES.team, { reassignUserId: member.userId });
+    }
+  }
+
   return (
     <Banner
       tone="amber"
-      message={`${member.displayName} no longer has access and still has ${formatCount(leadCount, 'lead')}.`}
-      action={{ label: 'Reassign', onPress: () => navigation.navigate(ROUTES.team) }}
+      message={`${member.displayName} has ${formatCount(leadCount, 'lead')} but no longer has access.`}
+      action={{ label: 'Reassign', onPress: startReassignment }}
       style={style}
     />
   );

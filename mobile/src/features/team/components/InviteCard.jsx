@@ -1,0 +1,122 @@
+import Copy from 'lucide-react-native/icons/copy';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Share2 from 'lucide-react-native/icons/share-2';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useRuntime } from '../../../app/RuntimeContext.js';
+import { Button } from '../../../design-system/components/Button.jsx';
+import { Card } from '../../../design-system/components/Card.jsx';
+import { IconButton } from '../../../design-system/components/IconButton.jsx';
+import { IconTile } from '../../../design-system/components/IconTile.jsx';
+import { ThemedText } from '../../../design-system/components/ThemedText.jsx';
+import { useThemedStyles } from '../../../design-system/hooks/useThemedStyles.js';
+import { showToast } from '../../../design-system/toast.js';
+import { formatDate, formatTime } from '../../../formatting/dates.js';
+import { useDispatchWithToast } from '../../../hooks/useDispatchWithToast.js';
+import { useNow } from '../../../hooks/useNow.js';
+import { selectOrganization } from '../../organizations/organizationSelectors.js';
+import { selectIsDeviceOnline } from '../../sync-status/syncStatusSelectors.js';
+import { createInviteCode } from '../teamThunks.js';
+
+function InviteCode({ organization, now, createAction }) {
+  const { name, inviteCode, inviteExpiresAt } = organization;
+  const { clipboard, share } = useRuntime().services;
+  const styles = useThemedStyles(createStyles);
+  // Not a relative day, because the invitation may be read on another day.
+  const expiryText = `${formatDate(inviteExpiresAt, now)}, ${formatTime(inviteExpiresAt)}`;
+
+  async function copyCode() {
+    await clipboard.setText(inviteCode);
+    showToast({ message: 'Code copied' });
+  }
+
+  async function shareInvitation() {
+    try {
+      await share.shareText(
+        `Join ${name} on Leadlark. Sign up in the app, tap "Join with code" and enter ${inviteCode}. The code works until ${expiryText}.`,
+      );
+    } catch {
+      showToast({ type: 'error', message: "Couldn't share. Copy the code instead." });
+    }
+  }
+
+  return (
+    <>
+      <View style={styles.codePanel}>
+        <View style={styles.texts}>
+          <ThemedText
+            variant="largeTitle"
+            tone="violet"
+            aria-label={`Invite code ${Array.from(inviteCode).join(' ')}`}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.code}
+          >
+            {inviteCode}
+          </ThemedText>
+          <ThemedText variant="caption" color="textSecondary">{`Expires ${expiryText}`}</ThemedText>
+        </View>
+        <IconButton icon={Copy} label="Copy code" variant="text" onPress={copyCode} />
+      </View>
+      <View style={styles.buttons}>
+        <Button label="Share" icon={Share2} onPress={shareInvitation} style={styles.button} />
+        <Button label="Replace code" variant="outlined" style={styles.button} {...createAction} />
+      </View>
+    </>
+  );
+}
+
+export function InviteCard() {
+  const styles = useThemedStyles(createStyles);
+  const now = useNow();
+  const dispatchWithToast = useDispatchWithToast();
+  const organization = useSelector(selectOrganization);
+  const isOnline = useSelector(selectIsDeviceOnline);
+  const hasValidCode = Boolean(organization.inviteCode) && organization.inviteExpiresAt > now;
+  const createAction = {
+    disabled: !isOnline,
+    onPress: () => dispatchWithToast(createInviteCode()),
+  };
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <IconTile icon={UserPlus} size={44} />
+        <View style={styles.texts}>
+          <ThemedText role="heading" variant="subheading">
+            Invite a teammate
+          </ThemedText>
+          <ThemedText variant="caption" color="textSecondary">
+            For 7 days, anyone with the code can join as an agent.
+          </ThemedText>
+        </View>
+      </View>
+      {hasValidCode ? (
+        <InviteCode organization={organization} now={now} createAction={createAction} />
+      ) : (
+        <Button label="Create invite code" icon={KeyRound} {...createAction} />
+      )}
+    </Card>
+  );
+}
+
+const createStyles = ({ radii, spacing, tones }) => ({
+  card: { gap: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: spacing.xs },
+  texts: { flex: 1 },
+  codePanel: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: tones.violet.border,
+    backgroundColor: tones.violet.background,
+  },
+  code: { letterSpacing: 5 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
+});
