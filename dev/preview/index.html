@@ -9,7 +9,7 @@
     <link rel="stylesheet" href="./panel/panel.css" />
   </head>
   <body>
-    <div id="preview"></div>
+    <div id="preview"><p class="detail">Building the preview…</p></div>
     <script type="module" src="./panel/main.jsx"></script>
   </body>
 </html>

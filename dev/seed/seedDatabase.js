@@ -22,13 +22,12 @@ export async function seedDatabase(api, { timeZone }) {
   // A member who is listed more often gets more leads.
   const salespeople = [
     owner,
+    owner,
     manager,
     manager,
     agent,
     agent,
     agent,
-    agent,
-    secondAgent,
     secondAgent,
     secondAgent,
   ];

@@ -2,6 +2,8 @@ import { signIn } from './signIn.js';
 
 export const DEVICE_TIME_ZONE = 'Asia/Kolkata';
 
+// Vite's dev server bundles the dependencies during the first page load.
+const PAGE_LOAD_TIMEOUT_MS = 120_000;
 const SWIPE_STEP_COUNT = 10;
 
 async function waitForFakeDevice(page) {
@@ -94,7 +96,7 @@ export async function createDevice({
   page.on('pageerror', error => pageErrors.push(error.stack || error.message));
   try {
     // A notification banner would cover controls and repeat text that tests look for.
-    await page.goto(`${previewUrl}/app.html?banners=off`);
+    await page.goto(`${previewUrl}/app.html?banners=off`, { timeout: PAGE_LOAD_TIMEOUT_MS });
     await waitForFakeDevice(page);
     if (user) {
       await signIn(page, user);
