@@ -6,6 +6,7 @@ import { Chip } from '../../../design-system/components/Chip.jsx';
 import { ChipScrollRow } from '../../../design-system/components/ChipScrollRow.jsx';
 import { SearchField } from '../../../design-system/components/SearchField.jsx';
 import { spacing } from '../../../design-system/tokens/layout.js';
+import { ViewChip } from '../../saved-views/components/ViewChip.jsx';
 import { selectFilterDimensions } from '../filterDimensions.js';
 import { selectFilter, selectQuery } from '../leadListSelectors.js';
 import { filterCleared, queryChanged } from '../leadListSlice.js';
@@ -30,6 +31,7 @@ export function LeadFilterBar({ resultCount }) {
         style={styles.search}
       />
       <ChipScrollRow>
+        <ViewChip />
         {!isLeadFilterEmpty(filter) && (
           <Chip
             label="Clear"

@@ -5,43 +5,54 @@ import { ScreenContainer } from '../../../design-system/components/ScreenContain
 import { spacing } from '../../../design-system/tokens/layout.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { ROUTES } from '../../../navigation/routeNames.js';
+import { BulkActions } from '../../bulk-actions/components/BulkActions.jsx';
+import { SelectionHeader } from '../../bulk-actions/components/SelectionHeader.jsx';
 import { useLeadSelection } from '../../bulk-actions/useLeadSelection.js';
 import { selectLeads } from '../../leads/leadSelectors.js';
+import { PipelineBoard } from '../../pipeline/components/PipelineBoard.jsx';
 import { SyncBanner } from '../../sync-status/components/SyncBanner.jsx';
 import { UnassignedLeadsBanner } from '../../team/components/UnassignedLeadsBanner.jsx';
 import { EmptyLeadList } from '../components/EmptyLeadList.jsx';
 import { LeadFilterBar } from '../components/LeadFilterBar.jsx';
 import { LeadList } from '../components/LeadList.jsx';
 import { LeadListHeader } from '../components/LeadListHeader.jsx';
-import { selectFilteredLeads } from '../leadListSelectors.js';
+import { selectFilteredLeads, selectIsBoardLayout } from '../leadListSelectors.js';
 
 export function LeadListScreen({ navigation }) {
   const now = useNow();
   const leads = useSelector(state => selectFilteredLeads(state, now));
   const leadCount = useSelector(state => selectLeads(state).length);
   const listState = useSelector(state => state.leadList);
+  const LeadLayout = useSelector(selectIsBoardLayout) ? PipelineBoard : LeadList;
   const selection = useLeadSelection(leads);
 
   return (
     <ScreenContainer>
-      <LeadListHeader
-        leadCount={leadCount}
-        resultCount={leads.length}
-        onStartSelection={selection.selectNone}
-      />
+      {selection.isSelecting ? (
+        <SelectionHeader selection={selection} resultCount={leads.length} />
+      ) : (
+        <LeadListHeader
+          leadCount={leadCount}
+          resultCount={leads.length}
+          onStartSelection={selection.selectNone}
+        />
+      )}
       {leadCount > 0 && <LeadFilterBar resultCount={leads.length} />}
       <SyncBanner style={styles.banner} />
       <UnassignedLeadsBanner style={styles.banner} />
       {leads.length > 0 ? (
-        <LeadList leads={leads} selection={selection} scrollResetKey={listState} />
+        <LeadLayout leads={leads} selection={selection} scrollResetKey={listState} />
       ) : (
         <EmptyLeadList />
       )}
-      <FloatingActionButton
-        aboveTabBar
-        label="Add lead"
-        onPress={() => navigation.navigate(ROUTES.leadForm)}
-      />
+      {!selection.isSelecting && (
+        <FloatingActionButton
+          aboveTabBar
+          label="Add lead"
+          onPress={() => navigation.navigate(ROUTES.leadForm)}
+        />
+      )}
+      <BulkActions selection={selection} />
     </ScreenContainer>
   );
 }
