@@ -64,10 +64,10 @@ const REMINDER_LINKS = [
 const MANAGER_DATA_LINKS = [
   { label: 'Website form', icon: Globe, route: ROUTES.websiteForm },
   { label: 'Duplicates', icon: Copy, route: ROUTES.duplicateList },
-  { label: 'Import leads', icon: FileUp, route: ROUTES.leadImport },
 ];
 
 const DATA_LINKS = [
+  { label: 'Import leads', icon: FileUp, route: ROUTES.leadImport },
   { label: 'Export', icon: FileDown, route: ROUTES.export },
   { label: 'Trash', icon: Trash, route: ROUTES.trash },
   { label: 'Sync status', icon: RefreshCw, trailing: <UnsyncedBadge />, route: ROUTES.syncStatus },
