@@ -1,41 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useFormState } from 'react-hook-form';
-import { useStore } from 'react-redux';
-import { logUnexpectedError } from '../app/logUnexpectedError.js';
-import { useRuntime } from '../app/RuntimeContext.js';
-import { saveLocalValue, selectLocalValue } from '../sync/localValues.js';
-
-function getEditedValues(form) {
-  const entries = Object.entries(form.getValues());
-  return Object.fromEntries(entries.filter(([name]) => form.getFieldState(name).isDirty));
-}
-
-/** Restores the draft on mount. Saves it when the app leaves the foreground or the screen unmounts. */
-function useDraft(form, storageKey, isFinishedRef) {
-  const store = useStore();
-  const { appState } = useRuntime().services;
-
-  useEffect(() => {
-    const orgId = store.getState().session.activeOrgId;
-    const draft = selectLocalValue(store.getState(), storageKey) ?? {};
-    for (const [name, value] of Object.entries(draft)) {
-      form.setValue(name, value, { shouldDirty: true });
-    }
-
-    function saveDraft() {
-      const editedValues = isFinishedRef.current ? {} : getEditedValues(form);
-      const newDraft = Object.keys(editedValues).length > 0 ? editedValues : null;
-      store.dispatch(saveLocalValue(storageKey, newDraft, orgId)).catch(logUnexpectedError);
-    }
-
-    const unsubscribe = appState.subscribe(state => state !== 'active' && saveDraft());
-    return () => {
-      unsubscribe();
-      saveDraft();
-    };
-  }, [appState, form, isFinishedRef, storageKey, store]);
-}
+import { useFormDraft } from './useFormDraft.js';
 
 /**
  * Protects what is typed into a screen's form: leaving asks first, and the edits survive process
@@ -47,7 +13,7 @@ export function useUnsavedForm(form, draftKey) {
   const { dirtyFields } = useFormState({ control: form.control });
   const isFinishedRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState(null);
-  useDraft(form, `draft/${draftKey}`, isFinishedRef);
+  const draft = useFormDraft(form, draftKey);
 
   usePreventRemove(Object.keys(dirtyFields).length > 0, ({ data }) => {
     if (isFinishedRef.current) {
@@ -59,10 +25,11 @@ export function useUnsavedForm(form, draftKey) {
 
   function markSaved() {
     isFinishedRef.current = true;
+    draft.markSaved();
   }
 
   function discardEdits() {
-    isFinishedRef.current = true;
+    markSaved();
     setBlockedAction(null);
     navigation.dispatch(blockedAction);
   }

@@ -14,8 +14,8 @@ export const ROUTES = {
   leadSubset: 'LeadSubset', // title, subtitle?, leadIds
   leadDetail: 'LeadDetail', // leadId
   leadForm: 'LeadForm', // leadId?
-  composeMessage: 'ComposeMessage', // leadId, channel
-  followUpForm: 'FollowUpForm', // leadId, followUpId?
+  composeMessage: 'ComposeMessage', // leadId, channel, followUpId?, body?
+  followUpForm: 'FollowUpForm', // leadId, followUpId?, dueAt?
   duplicateList: 'DuplicateList',
   leadMerge: 'LeadMerge', // leadIds
   trash: 'Trash',
@@ -26,7 +26,7 @@ export const ROUTES = {
   chatImport: 'ChatImport', // leadId
   websiteForm: 'WebsiteForm',
 
-  team: 'Team',
+  team: 'Team', // reassignUserId?
   account: 'Account',
   organizationSettings: 'OrganizationSettings',
   categories: 'Categories',

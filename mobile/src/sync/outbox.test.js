@@ -51,6 +51,15 @@ describe('saving', () => {
     });
   });
 
+  test('queues a message whose lead has left the device', async () => {
+    const device = await createOfflineDevice();
+    const values = { leadId: createUuid(), body: 'Hi' };
+
+    await device.dispatch(saveChanges([{ entity: 'message', id: createUuid(), values }]));
+
+    expect(device.select(selectOutboxEntries)).toHaveLength(1);
+  });
+
   test('saves none of the changes when one is invalid', async () => {
     const lead = buildLead();
     const device = await createOfflineDevice({ lead: [lead] });

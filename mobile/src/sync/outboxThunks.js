@@ -1,3 +1,4 @@
+import { HISTORY_ENTITIES } from '@leadlark/domain/constants';
 import { areFieldValuesEqual } from '@leadlark/domain/sync/fieldConflicts';
 import { validateOutboxItem } from '@leadlark/domain/sync/validateOutboxItem';
 import { createWorkingSet } from '@leadlark/domain/sync/workingSet';
@@ -22,6 +23,12 @@ function reduceToChangedFields(item, original) {
   return Object.keys(previousValues).length === 0 ? null : { ...item, payload, previousValues };
 }
 
+/** A lead can be reassigned or merged during a call or a chat. The server still accepts that history. */
+function isLateItem(workingSet, { entity, payload }) {
+  const lead = workingSet.getRecord('lead', payload.leadId);
+  return HISTORY_ENTITIES.includes(entity) && (!lead || lead.mergedIntoId !== null);
+}
+
 /** Validates changes and checks them against the domain rules, in order. */
 function buildItems(state, orgId, changes) {
   const organization = selectOrganization(state, orgId);
@@ -36,10 +43,13 @@ function buildItems(state, orgId, changes) {
     );
     const record = original ?? workingSet.getRecord(entity, id);
     const item = op === 'upsert' && record ? reduceToChangedFields(fullItem, record) : fullItem;
-    if (item) {
-      applyPendingItem(workingSet, item, { orgId, actor });
-      items.push(item);
+    if (!item) {
+      continue;
     }
+    if (!isLateItem(workingSet, item)) {
+      applyPendingItem(workingSet, item, { orgId, actor });
+    }
+    items.push(item);
   }
   return items;
 }
