@@ -5,7 +5,7 @@ const PHONE_LABEL = /\b(phone|ph|mobile|mob|m|cell|contact|tel|whatsapp)\b|рдоре
 const EMAIL_LABEL = /\b(e-?mail|mail|e)\b/i;
 /** A portal's alert also contains its own helpline, and ids that look like phone numbers. */
 const UNRELATED_NUMBER_PREFIX =
-  /\b(id|ref|reference|order|consumer|account|helpline|support|care|toll.?free)\b\D{0,15}$/i;
+  /\b(id|ref|reference|order|consumer|account|helpline|support|care|toll.?free)\W*((no|number|at|on)\W*)?$/i;
 const INTERNATIONAL_NUMBER = /\+\d[\d ()-]{8,20}\d/g;
 const EMAIL_ADDRESS = /\w[\w.+-]{0,63}@(?:[a-z\d-]+\.)+[a-z]{2,}/gi;
 const AUTOMATED_ADDRESS = /^(no-?reply|do-?not-?reply|alerts?|notifications?|support)@/i;

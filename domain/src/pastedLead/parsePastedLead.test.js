@@ -65,6 +65,20 @@ describe('WhatsApp messages', () => {
       },
     },
     {
+      title: 'reads a titled name before the number',
+      lines: ['Ref: Mr. Suresh Patil 98000 00001, wants 5 kW'],
+      expected: {
+        name: 'Mr. Suresh Patil',
+        phone: '+919800000001',
+        notes: 'Ref: Mr. Suresh Patil 98000 00001, wants 5 kW',
+      },
+    },
+    {
+      title: 'prefers a capitalized name to the heading above it',
+      lines: ['Rooftop solar', 'Rakesh Jain', '9800000001'],
+      expected: { name: 'Rakesh Jain', phone: '+919800000001', notes: 'Rooftop solar' },
+    },
+    {
       title: 'reads Hindi labels and Devanagari digits',
       lines: ['नाम: आशा वर्मा', 'मोबाइल: ९८००० ००००१', 'छत पर सोलर चाहिए'],
       expected: { name: 'आशा वर्मा', phone: '+919800000001', notes: 'छत पर सोलर चाहिए' },
@@ -110,6 +124,16 @@ describe('portal alerts', () => {
         email: 'rao@example.com',
         notes: 'Budget: 2,50,000',
       },
+    },
+    {
+      title: 'reads fields that only spaces separate',
+      lines: ['Name:Meera Rao Mobile:9800000001 Email:meera@example.com'],
+      expected: { name: 'Meera Rao', phone: '+919800000001', email: 'meera@example.com' },
+    },
+    {
+      title: 'reads a copied table',
+      lines: ['Name', 'Meera Rao', 'Mobile\t9800000001'],
+      expected: { name: 'Meera Rao', phone: '+919800000001' },
     },
     {
       title: 'reads a one-sentence SMS alert',

@@ -9,6 +9,10 @@ const FORWARDING_NOTICE = /^\W*forwarded( many times| message)?\W*$/i;
 const BOLD_MARKUP = /\*(\p{L}[^*]*)\*/gu;
 /** Separates the fields of `Name: Asha, Mobile: 98000 00001 | Pune`. */
 const FIELD_SEPARATOR = /\||[,;]\s(?=[\p{L} .-]{1,20}:\s)/u;
+/** Separates the fields of `Name:Asha Mobile:9800000001`, where only a space precedes the label. */
+const INLINE_LABEL = /(:\s*[^\s:][^:]*?)\s(?=(?:mob(?:ile)?|phone|e-?mail)(?: no\.?| id)?\s?:)/gi;
+/** A copied table has each label on the line above its value. */
+const LABEL_LINE = /^ *((?:full )?name|mobile|phone|e-?mail) *:? *(?:\r?\n|\t)(?!.*:)/gim;
 const LABELED_VALUE = /^[^\p{L}\p{N}]*(\p{L}[\p{L}\p{M} .'’_-]{0,24}?)\s*(?::-?|=|[-–]\s)\s*(.+)$/u;
 
 function parseLine(text) {
@@ -23,12 +27,14 @@ function parseLine(text) {
 export function splitPastedText(pastedText) {
   const cleanText = pastedText
     .replace(DIRECTION_MARKS, '')
-    .replace(/\p{Nd}|\p{Zs}/gu, character => normalizeNumericText(character));
+    .replace(/\p{Nd}|\p{Zs}/gu, character => normalizeNumericText(character))
+    .replace(LABEL_LINE, '$1: ');
   const rawLines = cleanText.split(/\r\n|[\r\n]/).map(line => line.trim());
   const senders = rawLines.map(line => CHAT_PREFIX.exec(line)?.[1]).filter(Boolean);
   const lines = rawLines
     .map(line => line.replace(CHAT_PREFIX, '').replace(BOLD_MARKUP, '$1'))
     .flatMap(line => line.split(FIELD_SEPARATOR))
+    .flatMap(line => line.replace(INLINE_LABEL, '$1|').split('|'))
     .map(line => line.trim())
     .filter(line => line !== '' && !FORWARDING_NOTICE.test(line))
     .map(parseLine);

@@ -7,13 +7,14 @@ const NAME_LABEL =
 const SENDER_LABEL = 'from';
 const SIGN_OFF = /^((thanks (and|&)|best|kind|warm|with) )?regards\W*$|^(thanks|sincerely)\W*$/i;
 const NAME_CHARACTERS = /^\p{L}(?:[\p{L}\p{M} .'’&-]|\u200C|\u200D)*$/u;
+const CAPITALIZED_WORDS = /^\p{Lu}\S*( \p{Lu}\S*)+$/u;
 const MAX_UNLABELED_WORD_COUNT = 4;
 /** Words that show that a short phrase is a greeting, a heading or a request. */
 const NON_NAME_WORD =
-  /\b(hi+|hello|hey|namaste|dear|sir|madam|good|ok|yes|thanks?|regards|new|lead|enquiry|inquiry|customer|buyer|user|someone|details|call|contact|number|no|mobile|mob|phone|ph|tel|whatsapp|email|please|pls|need|needs|want|wants|interested|looking|price|quote|urgent|i|we|he|she|my|me|is|for|from)\b(?!\.)|नमस्ते|चाहिए/i;
+  /\b(hi+|hello|hey|namaste|dear|sir|madam|good|ok|yes|thanks?|regards|new|name|lead|enquiry|inquiry|customer|buyer|user|someone|details|call|contact|number|no|mobile|mob|phone|ph|tel|whatsapp|email|please|pls|need|needs|want|wants|interested|looking|price|quote|urgent|i|we|he|she|my|me|is|for|from)\b(?!\.)|नमस्ते|चाहिए/i;
 
 /** An optional title or initials, then up to three capitalized words. */
-const PROPER_NAME = String.raw`((?:(?:Mr|Mrs|Ms|Dr|\p{Lu})\. ?){0,3}\p{Lu}[\p{L}'’-]+(?: \p{Lu}[\p{L}'’-]+){0,2})`;
+const PROPER_NAME = String.raw`((?:(?:Mr|Mrs|Ms|Dr|\p{Lu})\. ?){0,3}\p{Lu}[\p{L}'’-]{1,30}(?: \p{Lu}[\p{L}'’-]{1,30}){0,2})`;
 const SENTENCE_PATTERNS = [
   new RegExp(
     String.raw`\b(?:[Mm]y name is|[Tt]his is|[Ii] am|[Ii]['’]m|[Mm]yself) ${PROPER_NAME}`,
@@ -22,6 +23,7 @@ const SENTENCE_PATTERNS = [
   new RegExp(String.raw`${PROPER_NAME} (?:here\b|is interested|is looking|has [ei]nquired)`, 'u'),
   /\bmy name is (\p{L}+(?: (?!and\b|from\b|i\b)\p{L}+)?)/iu,
   /मेरा नाम (.{2,40}?) है/,
+  /\b((?:Mr|Mrs|Ms|Dr)\.? \p{Lu}\p{L}+(?: \p{Lu}\p{L}+)?) ?\t/u,
 ];
 
 export function isNameLabel(label) {
@@ -48,13 +50,17 @@ function getFirstPhrase(text) {
 function listUnlabeledCandidates({ lines, senders }) {
   const texts = lines.map(line => line.text);
   const linesWithDetails = lines.filter(line => line.label === '' && line.text.includes('\t'));
+  const leadingTexts = texts
+    .slice(0, 2)
+    .filter((text, index) => !isContactLabel(lines[index].label));
   return [
     ...SENTENCE_PATTERNS.flatMap(pattern => texts.map(text => pattern.exec(text)?.[1] ?? '')),
     ...texts.filter((text, index) => index > 0 && SIGN_OFF.test(texts[index - 1])),
     ...lines.filter(line => line.label === SENDER_LABEL).map(line => line.value),
     ...linesWithDetails.map(line => line.text),
     ...senders.slice(0, 1),
-    ...lines.slice(0, 2).map(line => (isContactLabel(line.label) ? '' : line.text)),
+    ...leadingTexts.filter(text => CAPITALIZED_WORDS.test(text)),
+    ...leadingTexts,
   ];
 }
 
