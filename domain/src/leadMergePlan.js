@@ -41,7 +41,7 @@ export function listDifferingFields([first, second]) {
   return CHOOSABLE_FIELDS.filter(field => first[field] !== second[field]);
 }
 
-/** Prefers both notes, the higher status or priority, any value over none, then the older lead. */
+/** Prefers both notes, the higher status or priority, a known value, then the older lead. */
 export function getDefaultChoice(leads, field) {
   if (field === 'notes' && canCombineNotes(leads)) {
     return COMBINED_CHOICE;
@@ -51,7 +51,8 @@ export function getDefaultChoice(leads, field) {
   if (rankedValues) {
     return rankedValues.indexOf(secondValue) > rankedValues.indexOf(firstValue) ? 1 : 0;
   }
-  return firstValue ? 0 : 1;
+  const isFirstUnknown = !firstValue || (field === 'source' && firstValue === 'other');
+  return isFirstUnknown ? 1 : 0;
 }
 
 /**

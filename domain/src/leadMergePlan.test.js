@@ -17,6 +17,7 @@ describe('the values of planLeadMerge', () => {
   const defaultCases = [
     ["the older lead's value", 'name', 'Asha', 'Asha V', 'Asha'],
     ['a value over none', 'email', null, 'asha@example.com', 'asha@example.com'],
+    ['a specific source over other', 'source', 'other', 'website', 'website'],
     ['the higher priority', 'priority', 'low', 'hot', 'hot'],
     ['the later status', 'status', 'contacted', 'proposal', 'proposal'],
     ['an open status over lost', 'status', 'lost', 'new', 'new'],

@@ -6,9 +6,15 @@ export function scheduleFollowUp({ id = createUuid(), ...values }) {
   return saveChanges([{ entity: 'followUp', id, values }]);
 }
 
-/** original is the follow-up as the form showed it, so that only the edited fields are sent. */
+/**
+ * original is the follow-up as the form showed it, so that only the edited fields are sent. A new
+ * dueAt reopens a done or cancelled follow-up, which would otherwise get no reminder.
+ */
 export function editFollowUp(original, values) {
-  return saveChanges([{ entity: 'followUp', id: original.id, values, original }]);
+  const state = values.dueAt === original.dueAt ? original.state : 'scheduled';
+  return saveChanges([
+    { entity: 'followUp', id: original.id, values: { ...values, state }, original },
+  ]);
 }
 
 export function rescheduleFollowUp(id, dueAt, orgId) {

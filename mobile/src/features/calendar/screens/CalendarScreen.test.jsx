@@ -133,6 +133,16 @@ describe('a follow-up', () => {
     expect(await getSyncedRecords(device, 'followUp')).toMatchObject([{ state: 'cancelled' }]);
   });
 
+  test('is added at 10:00 on the selected day', async () => {
+    const device = await renderCalendar({ followUps: [], date: '2026-04-11' });
+    await pressControl('button', 'Add follow-up');
+    await pressControl('radio', 'Asha Verma');
+
+    await pressControl('button', 'Save');
+
+    expect(await getSyncedRecords(device, 'followUp')).toMatchObject([{ dueAt: TOMORROW_AT_10 }]);
+  });
+
   test('opens the dialer', async () => {
     const { controls } = await renderCalendar();
 

@@ -60,6 +60,15 @@ test('edits the note of an overdue follow-up without a new time', async () => {
   ]);
 });
 
+test('reopens a cancelled follow-up that gets a new time', async () => {
+  const device = await renderForm(buildFollowUp({ leadId: lead.id, state: 'cancelled' }));
+  await pressControl('radio', 'In 1 hour');
+
+  await pressControl('button', 'Save');
+
+  expect(await getSyncedRecords(device, 'followUp')).toMatchObject([{ state: 'scheduled' }]);
+});
+
 test('keeps the note when storage is full', async () => {
   const { controls } = await renderForm();
   await pressControl('radio', 'In 1 hour');
