@@ -16,7 +16,7 @@ const getMemberRoom = (orgId, userId) => `member:${orgId}:${userId}`;
 /** Events are hints to pull. They reach every agent of an organization, so they hold no lead data. */
 export function createRealtimeServer({ config, pool, logger }) {
   const io = new Server({
-    // Polling would need load-balancer affinity.
+    // Polling would need load-balancer affinity, and would bypass the HTTPS check of upgrades.
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_PACKET_BYTES,

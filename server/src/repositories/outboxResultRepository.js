@@ -1,8 +1,11 @@
 /** Returns a Map from item id to status for those of itemIds that the user has had applied. */
 export async function findItemStatuses(database, { orgId, userId, itemIds }) {
+  // LIMIT forces one index lookup per id, whatever the table's statistics say.
   const { rows } = await database.query(
-    `SELECT item_id, status FROM outbox_results
-     WHERE org_id = $1 AND user_id = $2 AND item_id = ANY($3)`,
+    `SELECT result.* FROM unnest($3::uuid[]) AS requested_id, LATERAL (
+       SELECT item_id, status FROM outbox_results
+       WHERE org_id = $1 AND user_id = $2 AND item_id = requested_id LIMIT 1
+     ) AS result`,
     [orgId, userId, itemIds],
   );
   return new Map(rows.map(row => [row.item_id, row.status]));

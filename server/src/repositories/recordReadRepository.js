@@ -32,7 +32,13 @@ export async function listRecordsByIds(database, { orgId, entity, ids }) {
   if (ids.length === 0) {
     return [];
   }
-  const { rows } = await database.query(`${selectRecords(entity)} AND id = ANY($2)`, [orgId, ids]);
+  // LIMIT forces one index lookup per id. For `id = ANY($2)`, the planner scans all the rows of an
+  // organization that has outgrown its statistics.
+  const { rows } = await database.query(
+    `SELECT record.* FROM unnest($2::uuid[]) AS requested_id,
+       LATERAL (${selectRecords(entity)} AND id = requested_id LIMIT 1) AS record`,
+    [orgId, [...new Set(ids)]],
+  );
   return rows;
 }
 

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
-import { createInboxPushSender } from '../../src/push/createInboxPushSender.js';
 import { createTestTeam } from '../support/accounts.js';
 import { buildAssignmentItem } from '../support/outboxItems.js';
 import {
@@ -17,7 +16,7 @@ let server;
 let team;
 
 before(async () => {
-  server = await startTestServer({ pushSender: createInboxPushSender() });
+  server = await startTestServer();
 });
 beforeEach(async () => {
   team = await createTestTeam(server);

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
 import { createFakePushSender } from '../../../dev/fakes/pushSender.js';
-import { createInboxPushSender } from '../../src/push/createInboxPushSender.js';
 import { enqueueJob } from '../../src/repositories/jobRepository.js';
 import { sendDueSummaries } from '../../src/services/dailySummaryService.js';
 import { changeMember, createTestMember, createTestOwner } from '../support/accounts.js';
@@ -173,7 +172,7 @@ test('sends another summary on the next day', async () => {
 });
 
 test('the job puts a due summary in the production inbox', async testContext => {
-  const inboxServer = await startTestServer({ pushSender: createInboxPushSender() });
+  const inboxServer = await startTestServer();
   testContext.after(() => inboxServer.close());
   const phone = await registerInstallation(inboxServer, await createTestOwner(inboxServer));
   const leadId = await createLead(inboxServer, phone);

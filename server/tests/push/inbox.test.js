@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
-import { createInboxPushSender } from '../../src/push/createInboxPushSender.js';
 import { changeMember, createTestTeam, logIn } from '../support/accounts.js';
 import { assertApiError } from '../support/assertApiError.js';
 import { buildAssignmentItem, buildItem } from '../support/outboxItems.js';
@@ -18,7 +17,7 @@ let team;
 let phone;
 
 before(async () => {
-  server = await startTestServer({ pushSender: createInboxPushSender() });
+  server = await startTestServer();
 });
 beforeEach(async () => {
   team = await createTestTeam(server);

@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, beforeEach, test } from 'node:test';
 import fc from 'fast-check';
-import { createInboxPushSender } from '../../src/push/createInboxPushSender.js';
 import { createTestOwner } from '../support/accounts.js';
 import { readTableChecksums } from '../support/databaseSnapshot.js';
 import {
@@ -32,7 +31,7 @@ let server;
 let owner;
 
 before(async () => {
-  server = await startTestServer({ pushSender: createInboxPushSender() });
+  server = await startTestServer();
 });
 beforeEach(async () => {
   owner = await registerInstallation(server, await createTestOwner(server), PUSH_TOKEN);

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, beforeEach, test } from 'node:test';
-import { createInboxPushSender } from '../../src/push/createInboxPushSender.js';
 import { runOrganizationWrite } from '../../src/services/organizationWrite.js';
 import { createTestOwner, createTestTeam } from '../support/accounts.js';
 import { buildLeadItem } from '../support/outboxItems.js';
@@ -12,7 +11,7 @@ let server;
 let team;
 
 before(async () => {
-  server = await startTestServer({ pushSender: createInboxPushSender() });
+  server = await startTestServer();
 });
 beforeEach(async () => {
   team = await createTestTeam(server);
@@ -22,13 +21,13 @@ after(() => server.close());
 test('eight concurrent writers on two servers and a polling reader miss 0 of 12,000 rows', async testContext => {
   const secondServer = await startTestServer({ databaseUrl: server.databaseUrl });
   testContext.after(() => secondServer.close());
-  // Each lead also gets an Activity: 8 writers x 75 batches x 10 leads x 2 rows.
+  // Each lead also gets an Activity: 8 writers x 30 batches x 25 leads x 2 rows.
   async function writeLeads(targetServer) {
-    for (let batchIndex = 0; batchIndex < 75; batchIndex += 1) {
+    for (let batchIndex = 0; batchIndex < 30; batchIndex += 1) {
       await applyItems(
         targetServer,
         team.owner,
-        Array.from({ length: 10 }, () => buildLeadItem()),
+        Array.from({ length: 25 }, () => buildLeadItem()),
       );
     }
   }

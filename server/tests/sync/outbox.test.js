@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
-import { createInboxPushSender } from '../../src/push/createInboxPushSender.js';
 import { changeMember, createTestTeam } from '../support/accounts.js';
 import {
   buildCallItem,
@@ -26,7 +25,7 @@ let server;
 let team;
 
 before(async () => {
-  server = await startTestServer({ pushSender: createInboxPushSender() });
+  server = await startTestServer();
 });
 beforeEach(async () => {
   team = await createTestTeam(server);

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
-import { createInboxPushSender } from '../../src/push/createInboxPushSender.js';
 import { createTestMember, createTestOwner, createTestTeam } from '../support/accounts.js';
 import {
   buildAssignmentItem,
@@ -62,7 +61,7 @@ function createTagName() {
 }
 
 before(async () => {
-  server = await startTestServer({ pushSender: createInboxPushSender() });
+  server = await startTestServer();
   const { owner, manager, agent, otherAgent } = await createTestTeam(server);
   const unrelatedAgent = await createTestMember(server, owner);
   team = { owner, manager, creator: agent, assignee: otherAgent, unrelatedAgent };

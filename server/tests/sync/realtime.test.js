@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
-import { createInboxPushSender } from '../../src/push/createInboxPushSender.js';
 import { changeMember, createTestOwner, createTestTeam, logIn } from '../support/accounts.js';
 import { buildItem } from '../support/outboxItems.js';
 import { applyItems, createLead } from '../support/syncClient.js';
@@ -12,7 +11,7 @@ let secondServer;
 let team;
 
 before(async () => {
-  server = await startTestServer({ pushSender: createInboxPushSender() });
+  server = await startTestServer();
   secondServer = await startTestServer({ databaseUrl: server.databaseUrl });
 });
 beforeEach(async () => {

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
 import { addDays } from 'date-fns/addDays';
-import { createInboxPushSender } from '../../src/push/createInboxPushSender.js';
 import { pruneExpiredRows } from '../../src/services/pruningService.js';
 import { changeMember, createTestOwner, createTestTeam } from '../support/accounts.js';
 import { createLead, listIds, pullPage } from '../support/syncClient.js';
@@ -11,7 +10,7 @@ let server;
 let team;
 
 before(async () => {
-  server = await startTestServer({ pushSender: createInboxPushSender() });
+  server = await startTestServer();
 });
 beforeEach(async () => {
   team = await createTestTeam(server);

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { after, before, beforeEach, test } from 'node:test';
 import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
-import { createInboxPushSender } from '../../src/push/createInboxPushSender.js';
 import { enqueueJob } from '../../src/repositories/jobRepository.js';
 import { pruneExpiredRows } from '../../src/services/pruningService.js';
 import { eraseExpiredLeads } from '../../src/services/trashService.js';
@@ -29,7 +28,7 @@ let server;
 let team;
 
 before(async () => {
-  server = await startTestServer({ pushSender: createInboxPushSender() });
+  server = await startTestServer();
 });
 beforeEach(async () => {
   team = await createTestTeam(server);
