@@ -9,11 +9,11 @@ const SKIP_REASON_TEXTS = {
   assignee_inactive: 'the previous assignee is no longer active',
 };
 
-/** Returns one sentence for each reason, or '' if plan skips no lead. */
+/** Returns one line for each reason, or '' if plan skips no lead. */
 export function describeSkippedLeads(plan) {
   return Object.entries(plan.skippedCounts)
     .map(
       ([reason, count]) => `${formatCount(count, 'lead')} skipped: ${SKIP_REASON_TEXTS[reason]}.`,
     )
-    .join(' ');
+    .join('\n');
 }

@@ -18,7 +18,7 @@ export function useSaveBulkPlan(onSaved) {
   async function saveWithToast(plan, { verb, isUndoable = true }) {
     const skippedText = describeSkippedLeads(plan);
     if (plan.leadCount === 0) {
-      showToast({ type: 'info', message: `Nothing changed. ${skippedText}`.trim() });
+      showToast({ type: 'info', message: `Nothing changed.\n${skippedText}`.trim() });
       return false;
     }
     const undoPlan = () =>
@@ -27,7 +27,7 @@ export function useSaveBulkPlan(onSaved) {
         isUndoable: false,
       });
     return dispatchWithToast(saveChanges(plan.changes), {
-      successMessage: `${verb} ${formatCount(plan.leadCount, 'lead')}. ${skippedText}`.trim(),
+      successMessage: `${verb} ${formatCount(plan.leadCount, 'lead')}.\n${skippedText}`.trim(),
       toastAction: isUndoable ? { label: 'Undo', onPress: undoPlan } : undefined,
     });
   }

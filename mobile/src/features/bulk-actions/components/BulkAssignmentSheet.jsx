@@ -1,12 +1,15 @@
 import { planAssignment } from '@leadlark/domain/bulkPlans';
 import Split from 'lucide-react-native/icons/split';
+import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { ChoiceSheet } from '../../../design-system/components/ChoiceSheet.jsx';
 import { SettingsRow } from '../../../design-system/components/SettingsRow.jsx';
 import { formatCount, formatInteger } from '../../../formatting/text.js';
-import { selectAssigneeOptions, selectMemberOptions } from '../../leads/leadOptions.js';
+import { selectMemberOptions } from '../../leads/leadOptions.js';
 import { MultipleChoiceActionSheet } from './MultipleChoiceActionSheet.jsx';
+
+const UNASSIGNED_OPTION = { value: null, label: 'Unassigned', icon: UserX, tone: 'slate' };
 
 function formatDistributionLabel(leadCount, memberCount) {
   if (memberCount === 0) {
@@ -17,7 +20,6 @@ function formatDistributionLabel(leadCount, memberCount) {
 }
 
 export function BulkAssignmentSheet({ leads, visible, onClose, onSave }) {
-  const assigneeOptions = useSelector(selectAssigneeOptions);
   const memberOptions = useSelector(selectMemberOptions);
   const [isDistributing, setIsDistributing] = useState(false);
   const leadsText = formatCount(leads.length, 'lead');
@@ -48,7 +50,7 @@ export function BulkAssignmentSheet({ leads, visible, onClose, onSave }) {
         visible={visible}
         onClose={onClose}
         title={`Assign ${leadsText}`}
-        options={assigneeOptions}
+        options={[...memberOptions, UNASSIGNED_OPTION]}
         onChange={assignLeads}
         renderListHeader={leads.length > 1 ? renderDistributionRow : undefined}
       />

@@ -1,4 +1,5 @@
 import { planFollowUps } from '@leadlark/domain/bulkPlans';
+import { useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import { BottomSheet } from '../../../design-system/components/BottomSheet.jsx';
 import { Button } from '../../../design-system/components/Button.jsx';
@@ -10,23 +11,36 @@ import { followUpFormSchema } from '../../follow-ups/followUpFormSchema.js';
 import { FOLLOW_UP_TYPE_OPTIONS } from '../../follow-ups/followUpOptions.js';
 
 export function BulkFollowUpSheet({ leads, onSave, ...sheetProps }) {
-  return (
-    <BottomSheet title={`Follow up with ${formatCount(leads.length, 'lead')}`} {...sheetProps}>
-      <BulkFollowUpForm leads={leads} onSave={onSave} />
-    </BottomSheet>
-  );
-}
-
-function BulkFollowUpForm({ leads, onSave }) {
-  const { control, submit, isSubmitting } = useValidatedForm({
+  const { form, control, submit, isSubmitting } = useValidatedForm({
     schema: followUpFormSchema,
     defaultValues: { dueAt: null, type: 'call', note: '' },
     onSubmit: values => onSave(planFollowUps(leads, values), { verb: 'Scheduled for' }),
   });
   const { field, fieldState } = useController({ control, name: 'dueAt' });
+  const hasLeads = leads.length > 0;
+
+  // The values survive a dismissal of the sheet, and are discarded with the selection.
+  useEffect(() => {
+    if (!hasLeads) {
+      form.reset();
+    }
+  }, [form, hasLeads]);
+
+  const footer = (
+    <Button
+      label={`Schedule ${formatCount(leads.length, 'follow-up')}`}
+      size="large"
+      loading={isSubmitting}
+      onPress={submit}
+    />
+  );
 
   return (
-    <>
+    <BottomSheet
+      title={`Follow up with ${formatCount(leads.length, 'lead')}`}
+      footer={footer}
+      {...sheetProps}
+    >
       <FollowUpTimeField
         value={field.value}
         onChange={field.onChange}
@@ -40,12 +54,6 @@ function BulkFollowUpForm({ leads, onSave }) {
         placeholder="Optional"
         returnKeyType="done"
       />
-      <Button
-        label={`Schedule ${formatCount(leads.length, 'follow-up')}`}
-        size="large"
-        loading={isSubmitting}
-        onPress={submit}
-      />
-    </>
+    </BottomSheet>
   );
 }

@@ -50,7 +50,7 @@ function EmptyListContent() {
       <EmptyState
         icon={UserPlus}
         title="No leads yet — add your first"
-        message="A name and a phone number are enough to start."
+        message="Start with a name and a phone number."
         action={{ label: 'Add a lead', onPress: () => navigation.navigate(ROUTES.leadForm) }}
         secondaryAction={{
           label: 'Import from a file',

@@ -24,7 +24,7 @@ export function LeadFilterBar({ resultCount }) {
     <View style={styles.bar}>
       <SearchField
         label="Search leads"
-        placeholder="Search name, phone, tag or note"
+        placeholder="Name, phone, tag or note"
         maxLength={MAX_QUERY_LENGTH}
         value={query}
         onChangeText={text => dispatch(queryChanged(text))}

@@ -8,6 +8,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { ChoiceSheet } from '../../../design-system/components/ChoiceSheet.jsx';
 import { IconButton } from '../../../design-system/components/IconButton.jsx';
 import { ScreenHeader } from '../../../design-system/components/ScreenHeader.jsx';
+import { useTheme } from '../../../design-system/hooks/useTheme.js';
 import { formatCount, formatInteger } from '../../../formatting/text.js';
 import { selectOrganization } from '../../organizations/organizationSelectors.js';
 import { selectHasActiveFilter, selectIsBoardLayout, selectSort } from '../leadListSelectors.js';
@@ -22,10 +23,12 @@ const SORT_OPTIONS = [
 
 export function LeadListHeader({ leadCount, resultCount, onStartSelection }) {
   const dispatch = useDispatch();
+  const { colors } = useTheme();
   const organizationName = useSelector(state => selectOrganization(state).name);
   const hasActiveFilter = useSelector(selectHasActiveFilter);
   const isBoardLayout = useSelector(selectIsBoardLayout);
   const sort = useSelector(selectSort);
+  const isDefaultSort = sort === DEFAULT_LEAD_SORT;
   const [openSheetName, setOpenSheetName] = useState(null);
   const closeSheet = () => setOpenSheetName(null);
 
@@ -52,7 +55,8 @@ export function LeadListHeader({ leadCount, resultCount, onStartSelection }) {
           <IconButton
             icon={ArrowUpDown}
             label="Sort"
-            variant={sort === DEFAULT_LEAD_SORT ? 'outlined' : 'tinted'}
+            variant={isDefaultSort ? 'outlined' : 'tinted'}
+            style={!isDefaultSort && { borderColor: colors.textAccent }}
             onPress={() => setOpenSheetName('sort')}
           />
         </>

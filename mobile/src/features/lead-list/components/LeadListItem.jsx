@@ -54,19 +54,26 @@ export const LeadListItem = memo(function LeadListItem({ lead, ...cardProps }) {
             )}
           </View>
           <View style={styles.content}>
-            <View style={styles.titleRow}>
-              <ThemedText variant="subheading" numberOfLines={1} style={styles.name}>
+            <View style={styles.textRow}>
+              <ThemedText variant="subheading" numberOfLines={1} style={styles.text}>
                 {lead.name}
               </ThemedText>
               <PriorityIndicator priority={lead.priority} />
             </View>
-            <ThemedText variant="caption" color="textSecondary" numberOfLines={1}>
-              {[formatPhoneNumber(lead.phone), assigneeName].filter(Boolean).join(' · ')}
-            </ThemedText>
+            <View style={styles.textRow}>
+              <ThemedText
+                variant="caption"
+                color="textSecondary"
+                numberOfLines={1}
+                style={styles.text}
+              >
+                {[formatPhoneNumber(lead.phone), assigneeName].filter(Boolean).join(' · ')}
+              </ThemedText>
+              <SyncMark recordId={lead.id} />
+            </View>
             <View style={styles.detailRow}>
               <LeadStatusBadge status={lead.status} />
               {valueText && <ThemedText variant="captionBold">{valueText}</ThemedText>}
-              <SyncMark recordId={lead.id} />
               {dueText && (
                 <NextFollowUpLabel
                   dueText={dueText}
@@ -91,8 +98,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   content: { flex: 1 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flex: 1 },
+  textRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1 },
   detailRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { FloatingActionButton } from '../../../design-system/components/FloatingActionButton.jsx';
 import { ScreenContainer } from '../../../design-system/components/ScreenContainer.jsx';
@@ -28,15 +28,17 @@ export function LeadListScreen({ navigation }) {
 
   return (
     <ScreenContainer>
-      {selection.isSelecting ? (
-        <SelectionHeader selection={selection} resultCount={leads.length} />
-      ) : (
-        <LeadListHeader
-          leadCount={leadCount}
-          resultCount={leads.length}
-          onStartSelection={selection.selectNone}
-        />
-      )}
+      <View style={styles.header}>
+        {selection.isSelecting ? (
+          <SelectionHeader selection={selection} resultCount={leads.length} />
+        ) : (
+          <LeadListHeader
+            leadCount={leadCount}
+            resultCount={leads.length}
+            onStartSelection={selection.selectNone}
+          />
+        )}
+      </View>
       {leadCount > 0 && <LeadFilterBar resultCount={leads.length} />}
       <SyncBanner style={styles.banner} />
       <UnassignedLeadsBanner style={styles.banner} />
@@ -58,5 +60,7 @@ export function LeadListScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
+  // Both headers take the same height, so the list does not move under a long press.
+  header: { minHeight: 72, justifyContent: 'center' },
   banner: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
 });

@@ -78,5 +78,5 @@ export function ViewPicker({ onApply, onCreate, onUpdate, onOpenMenu }) {
 
 const styles = StyleSheet.create({
   divider: { marginVertical: spacing.sm },
-  menuButton: { marginLeft: -spacing.md, marginRight: spacing.xs },
+  menuButton: { marginLeft: -spacing.sm, marginRight: spacing.xs },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { OptionRow } from '../../../design-system/components/OptionRow.jsx';
+import { SelectionMark } from '../../../design-system/components/SelectionMark.jsx';
+import { SettingsRow } from '../../../design-system/components/SettingsRow.jsx';
 import { formatCount } from '../../../formatting/text.js';
 import { selectActiveView, selectViewLeadCount } from '../savedViewSelectors.js';
 
@@ -8,13 +9,18 @@ import { selectActiveView, selectViewLeadCount } from '../savedViewSelectors.js'
 export function ViewRow({ view, icon, tone, now, onPress, children }) {
   const leadCount = useSelector(state => selectViewLeadCount(state, view, now));
   const isActive = useSelector(state => selectActiveView(state)?.id === view.id);
-  const option = { label: view.name, description: formatCount(leadCount, 'lead'), icon, tone };
 
   return (
     <View style={styles.row}>
-      <OptionRow
-        option={option}
-        selected={isActive}
+      <SettingsRow
+        role="radio"
+        aria-checked={isActive}
+        label={view.name}
+        description={formatCount(leadCount, 'lead')}
+        icon={icon}
+        tone={tone}
+        trailing={isActive && <SelectionMark checked round />}
+        showChevron={false}
         onPress={() => onPress(view)}
         style={styles.option}
       />
