@@ -29,10 +29,10 @@ export function DuplicateWarning({ phone, leadId }) {
   return (
     <Banner
       tone="amber"
-      title="This number is already saved"
-      message={`It belongs to ${describeMatch(match, { isSolo })}${othersText}. You can still save.`}
+      title="Possible duplicate"
+      message={`Same number as ${describeMatch(match, { isSolo })}${othersText}. You can still save.`}
       action={{
-        label: 'View existing lead',
+        label: 'View lead',
         onPress: () => navigation.push(ROUTES.leadDetail, { leadId: match.leadId }),
       }}
     />

@@ -6,8 +6,10 @@ import { DuplicateWarning } from './DuplicateWarning.jsx';
 /** Autofill is off, because it would offer the user's own details. */
 export function LeadContactFields({ form, leadId, originalLead, defaultCountry }) {
   const { control, setFocus } = form;
-  const phone = normalizePhoneNumber(useWatch({ control, name: 'phone' }), defaultCountry);
+  const phoneText = useWatch({ control, name: 'phone' });
+  const phone = normalizePhoneNumber(phoneText, defaultCountry);
   const isNewPhone = phone !== null && phone !== originalLead?.phone;
+  const savedPhoneText = phone === null ? phoneText : formatPhoneNumber(phone);
 
   return (
     <>
@@ -29,7 +31,7 @@ export function LeadContactFields({ form, leadId, originalLead, defaultCountry }
         name="phone"
         label="Phone"
         placeholder="Mobile number"
-        hint={isNewPhone ? `Will be saved as ${formatPhoneNumber(phone)}` : undefined}
+        hint={savedPhoneText === phoneText ? undefined : `Will be saved as ${savedPhoneText}`}
         keyboardType="phone-pad"
         autoComplete="off"
         returnKeyType="next"

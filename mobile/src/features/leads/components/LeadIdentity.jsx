@@ -12,13 +12,22 @@ import { selectCurrency } from '../../organizations/organizationSelectors.js';
 import { SyncMark } from '../../sync-status/components/SyncMark.jsx';
 import { LEAD_PRIORITY_TONES } from '../leadOptions.js';
 
+/** At title size, a longer name would push the contact buttons off a small screen. */
+const MAX_TITLE_LENGTH = 40;
+
 export function LeadIdentity({ lead }) {
   const currency = useSelector(selectCurrency);
 
   return (
     <View style={styles.identity}>
       <Avatar name={lead.name} size={64} />
-      <ThemedText role="heading" variant="title" align="center" selectable style={styles.name}>
+      <ThemedText
+        role="heading"
+        variant={lead.name.length > MAX_TITLE_LENGTH ? 'subheading' : 'title'}
+        align="center"
+        selectable
+        style={styles.name}
+      >
         {lead.name}
       </ThemedText>
       <ThemedText color="textSecondary" selectable>

@@ -102,5 +102,5 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: spacing.xs,
   },
-  text: { flex: 1 },
+  text: { width: '100%' },
 });

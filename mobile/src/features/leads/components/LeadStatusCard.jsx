@@ -43,5 +43,5 @@ export function LeadStatusCard({ lead }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: spacing.md },
-  stepper: { marginHorizontal: -spacing.sm },
+  stepper: { marginHorizontal: -spacing.md },
 });

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorMessage } from '../../../api/errorMessages.js';
@@ -18,8 +18,11 @@ const TAB_HEADER_ROW = { id: 'tabHeader' };
 const EMPTY_HISTORY = { messages: [], activities: [] };
 
 /** One virtualized list of header, the sticky tabs, and the rows of the selected tab. */
-export function LeadTabList({ lead, header, onScroll }) {
+export function LeadTabList({ lead, header, onScrollOffsetChange }) {
   const insets = useSafeAreaInsets();
+  const listRef = useRef(null);
+  const headerHeightRef = useRef(0);
+  const scrollOffsetRef = useRef(0);
   const [tab, setTab] = useState('overview');
   const history = useLeadHistory(lead.id);
   const { messages, activities } = history.data ?? EMPTY_HISTORY;
@@ -33,6 +36,25 @@ export function LeadTabList({ lead, header, onScroll }) {
     { value: 'messages', label: 'Messages', count: messages.length },
     { value: 'timeline', label: 'Timeline' },
   ];
+
+  function handleHeaderLayout(event) {
+    headerHeightRef.current = event.nativeEvent.layout.height;
+  }
+
+  function handleScroll(event) {
+    scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
+    onScrollOffsetChange(scrollOffsetRef.current);
+  }
+
+  /** The tabs share one scroll offset, so a tab would otherwise open below its newest rows. */
+  function selectTab(newTab) {
+    if (scrollOffsetRef.current > headerHeightRef.current) {
+      listRef.current
+        .getScrollResponder()
+        .scrollTo({ y: headerHeightRef.current, animated: false });
+    }
+    setTab(newTab);
+  }
 
   function renderTabHeader() {
     if (tab === 'messages') {
@@ -62,17 +84,18 @@ export function LeadTabList({ lead, header, onScroll }) {
 
   return (
     <SectionList
+      ref={listRef}
       sections={[{ key: 'tabs', data: [TAB_HEADER_ROW, ...records] }]}
       keyExtractor={row => row.id}
       renderItem={renderRow}
       renderSectionHeader={() => (
-        <UnderlineTabs options={tabOptions} value={tab} onChange={setTab} />
+        <UnderlineTabs options={tabOptions} value={tab} onChange={selectTab} />
       )}
       stickySectionHeadersEnabled
-      ListHeaderComponent={header}
+      ListHeaderComponent={<View onLayout={handleHeaderLayout}>{header}</View>}
       ListFooterComponent={tab === 'overview' ? null : <HistoryStatus history={history} />}
       contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
-      onScroll={onScroll}
+      onScroll={handleScroll}
     />
   );
 }

@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
   step: { flex: 1, minHeight: sizes.touchTarget, gap: spacing.xs },
   marker: { alignSelf: 'center' },
   // At 320 points the longest labels are wider than a step, and their neighbours are narrower.
-  label: { marginHorizontal: -spacing.xs, maxWidth: '120%', fontSize: 11 },
+  label: { marginHorizontal: -spacing.xs, maxWidth: '120%', fontSize: 11, letterSpacing: -0.3 },
 });

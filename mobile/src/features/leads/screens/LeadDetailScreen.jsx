@@ -50,7 +50,7 @@ function LeadDetail({ lead, onBack }) {
       <LeadTabList
         lead={lead}
         header={summary}
-        onScroll={event => setIsNameHidden(event.nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)}
+        onScrollOffsetChange={offset => setIsNameHidden(offset > NAME_SCROLL_OFFSET)}
       />
     </ScreenContainer>
   );

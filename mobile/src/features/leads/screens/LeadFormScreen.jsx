@@ -4,7 +4,6 @@ import { useDispatch, useSelector } from 'react-redux';
 import { v4 as createUuid } from 'uuid';
 import { Banner } from '../../../design-system/components/Banner.jsx';
 import { Button } from '../../../design-system/components/Button.jsx';
-import { Divider } from '../../../design-system/components/Divider.jsx';
 import { FormContainer } from '../../../design-system/components/FormContainer.jsx';
 import { ScreenContainer } from '../../../design-system/components/ScreenContainer.jsx';
 import { ScreenHeader } from '../../../design-system/components/ScreenHeader.jsx';
@@ -89,7 +88,6 @@ export function LeadFormScreen({ navigation, route }) {
           originalLead={originalLead}
           defaultCountry={defaultCountry}
         />
-        <Divider />
         <LeadPipelineFields control={control} leadId={leadId} originalLead={originalLead} />
         <LeadDetailFields control={control} />
       </FormContainer>

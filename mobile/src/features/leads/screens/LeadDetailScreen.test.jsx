@@ -1,0 +1,149 @@
+import {
+  AGENT_ID,
+  buildFollowUp,
+  buildLead,
+  buildMessage,
+} from '@leadlark/domain/testing/recordFactories';
+import { act, screen } from '@testing-library/react-native';
+import { navigationRequested } from '../../../navigation/navigationSlice.js';
+import { ROUTES } from '../../../navigation/routeNames.js';
+import { renderApp } from '../../../testing/renderApp.jsx';
+import {
+  getSyncedRecords,
+  pressButton,
+  pressControl,
+  renderLeadDetail,
+} from '../testing/leadScreens.js';
+
+describe('status', () => {
+  test('a step adds the change to the timeline', async () => {
+    await renderLeadDetail();
+    await pressControl('tab', 'Timeline');
+
+    await pressControl('radio', 'Qualified');
+
+    expect(await screen.findByText('Moved from New to Qualified')).toBeOnTheScreen();
+  });
+
+  test('an offline change shows the pending-sync mark', async () => {
+    const device = await renderLeadDetail();
+    await act(async () => device.controls.setAirplaneMode(true));
+
+    await pressControl('radio', 'Qualified');
+
+    expect(await screen.findByRole('img', { name: 'Waiting to sync' })).toBeOnTheScreen();
+  });
+
+  test('Reopen moves a lost lead to contacted', async () => {
+    const lead = buildLead({ status: 'lost', lostReason: 'No response' });
+    const device = await renderLeadDetail({ lead });
+
+    await pressButton('Reopen');
+
+    expect(await getSyncedRecords(device, 'lead')).toMatchObject([
+      { status: 'contacted', lostReason: null },
+    ]);
+  });
+});
+
+describe('Mark as lost', () => {
+  async function openLostSheet() {
+    const lead = buildLead();
+    const records = { followUp: [buildFollowUp({ leadId: lead.id })] };
+    const device = await renderLeadDetail({ lead, records });
+    await pressButton('Mark as lost');
+    return device;
+  }
+
+  test('saves the reason', async () => {
+    const device = await openLostSheet();
+    await pressControl('radio', 'Price too high');
+
+    await pressButton('Mark as lost');
+
+    expect(await getSyncedRecords(device, 'lead')).toMatchObject([
+      { status: 'lost', lostReason: 'Price too high' },
+    ]);
+  });
+
+  test('cancels the open follow-ups by default', async () => {
+    const device = await openLostSheet();
+
+    await pressButton('Mark as lost');
+
+    expect(await getSyncedRecords(device, 'followUp')).toMatchObject([{ state: 'cancelled' }]);
+  });
+
+  test('keeps the follow-ups when the user declines', async () => {
+    const device = await openLostSheet();
+    await pressControl('checkbox', 'Cancel 1 open follow-up');
+
+    await pressButton('Mark as lost');
+
+    expect(await getSyncedRecords(device, 'followUp')).toMatchObject([{ state: 'scheduled' }]);
+  });
+});
+
+describe('Delete', () => {
+  test('deletes a lead that the agent created, after confirmation', async () => {
+    const lead = buildLead({ createdBy: AGENT_ID });
+    const device = await renderLeadDetail({ lead, userId: AGENT_ID });
+    await pressButton('Delete lead');
+
+    await pressButton('Delete');
+
+    expect(await getSyncedRecords(device, 'lead')).toMatchObject([{ deleted: true }]);
+  });
+
+  test('is absent for an agent who did not create the lead', async () => {
+    await renderLeadDetail({ lead: buildLead({ assigneeId: AGENT_ID }), userId: AGENT_ID });
+
+    await screen.findByRole('button', { name: 'Edit lead' });
+    expect(screen.queryByRole('button', { name: 'Delete lead' })).toBeNull();
+  });
+});
+
+describe('a link', () => {
+  test('shows the loading state until a sync brings its lead', async () => {
+    const device = await renderApp();
+    const lead = buildLead();
+    device.server.seedRecords({ lead: [lead] });
+
+    act(() => {
+      device.dispatch(
+        navigationRequested({ name: ROUTES.leadDetail, params: { leadId: lead.id } }),
+      );
+    });
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+    await act(() => device.sync());
+    expect(screen.getByRole('heading', { name: 'Asha Verma' })).toBeOnTheScreen();
+  });
+
+  test('to a deleted lead says that it was deleted', async () => {
+    await renderLeadDetail({
+      lead: buildLead({ deleted: true, deletedAt: new Date().toISOString() }),
+    });
+
+    expect(await screen.findByText('This lead has been deleted.')).toBeOnTheScreen();
+  });
+
+  test('to a merged lead opens the lead that was kept', async () => {
+    const keptLead = buildLead({ name: 'Meera Rao' });
+    const lead = buildLead({ deleted: true, mergedIntoId: keptLead.id });
+
+    await renderLeadDetail({ lead, records: { lead: [lead, keptLead] } });
+
+    expect(await screen.findByRole('heading', { name: 'Meera Rao' })).toBeOnTheScreen();
+  });
+});
+
+test('renders only part of a log of 500 messages', async () => {
+  const lead = buildLead();
+  const messages = Array.from({ length: 500 }, () => buildMessage({ leadId: lead.id }));
+  await renderLeadDetail({ lead, records: { message: messages } });
+
+  await pressControl('tab', 'Messages');
+
+  expect((await screen.findAllByText('Hello')).length).toBeLessThan(50);
+});
