@@ -1,4 +1,5 @@
 // Forms show these messages at their fields, so they are written in the user's words.
+import { parseISO } from 'date-fns/parseISO';
 import { array, boolean, string } from 'yup';
 import { MAX_EMAIL_LENGTH, MAX_ID_LIST_LENGTH } from '../limits.js';
 import { parseAmount } from '../money.js';
@@ -26,7 +27,7 @@ function buildParsedField(parse, message) {
 }
 
 function parseTimestamp(text) {
-  const time = TIMESTAMP_PATTERN.test(text) ? Date.parse(text) : NaN;
+  const time = TIMESTAMP_PATTERN.test(text) ? parseISO(text).getTime() : NaN;
   return time >= 0 && time < MAX_TIME ? new Date(time).toISOString() : null;
 }
 

@@ -66,6 +66,12 @@ describe('validation', () => {
     assert.equal(result.error.code, 'validation_failed');
   });
 
+  test('rejects a day that does not exist', () => {
+    const result = createTestEngine().processItem('followUp', { dueAt: '2027-02-30T10:00:00Z' });
+
+    assert.deepEqual(result.error.details, { dueAt: 'Choose a valid date and time.' });
+  });
+
   test('rejects a write to a membership', () => {
     const result = createTestEngine().processItem('membership', { role: 'owner' });
 

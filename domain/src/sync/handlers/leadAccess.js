@@ -42,17 +42,27 @@ function isRecentAssignee(workingSet, leadId, { actor, now }) {
   return removal !== undefined && getElapsedDays(removal.removedAt, now) <= LATE_ITEM_WINDOW_DAYS;
 }
 
+/** A merged lead gives access to its target only for as long as a device may have been offline. */
+function isAccessExpired(addressedLead, now) {
+  return (
+    addressedLead.mergedIntoId !== null &&
+    getElapsedDays(addressedLead.deletedAt, now) > LATE_ITEM_WINDOW_DAYS
+  );
+}
+
 /**
  * Authorizes an item that concerns leadId. Returns the lead that receives its history, and the
  * reason why field edits are not applied, which is null when they are.
  */
 export function authorizeLeadAccess(workingSet, leadId, context) {
   const addressedLead = requireRecord(workingSet, 'lead', leadId);
-  const isInScope = canViewLead(context.actor, addressedLead);
+  const lead = resolveMergeTarget(workingSet, addressedLead);
+  const isInScope =
+    canViewLead(context.actor, lead) ||
+    (canViewLead(context.actor, addressedLead) && !isAccessExpired(addressedLead, context.now));
   if (!isInScope && !isRecentAssignee(workingSet, leadId, context)) {
     throw new OutboxItemError('forbidden', `lead ${leadId} is outside the scope of the user`);
   }
-  const lead = resolveMergeTarget(workingSet, addressedLead);
   if (lead.erased) {
     throw new OutboxItemError('record_not_found', `lead ${leadId} has been erased`);
   }

@@ -49,6 +49,18 @@ test('redirects a late message to the target', () => {
   assert.deepEqual(listTargetMessages(), ['Earlier', 'Late']);
 });
 
+test("rejects a message from the source's agent over 30 days after the merge", () => {
+  const { engine, source } = createEngineWithMergedLeads();
+
+  const result = engine.processItem(
+    'message',
+    { leadId: source.id, body: 'Late' },
+    { userId: AGENT_ID, now: '2026-05-10T12:00:01.000Z' },
+  );
+
+  assert.equal(result.error.code, 'forbidden');
+});
+
 test("reports a late edit of a moved follow-up by the source's agent as a conflict", () => {
   const { engine, followUp } = createEngineWithMergedLeads();
 
