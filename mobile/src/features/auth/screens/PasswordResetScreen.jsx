@@ -34,7 +34,7 @@ export function PasswordResetScreen({ navigation, route }) {
         <Banner
           tone="green"
           title="Check your email"
-          message={`If ${requestedEmail} has an account, a link is on its way. It works for 1 hour.`}
+          message={`If ${requestedEmail} has an account, a link is on its way. It works for one hour.`}
         />
       )}
       <Button label="Send reset link" size="large" loading={isSubmitting} onPress={submit} />

@@ -24,7 +24,7 @@ export function JoinOrganizationSheet({ visible, onClose }) {
       visible={visible}
       onClose={onClose}
       title="Join with code"
-      subtitle="Ask your team's owner or manager for the 6-character code."
+      subtitle="Enter the 6-character code from your team's owner or manager."
     >
       <SingleFieldForm
         schema={joinOrganizationSchema}

@@ -45,7 +45,7 @@ export function OrganizationPickerScreen() {
             message="Your leads live in an organization. Create your own, or join your team with an invite code."
           />
         ) : (
-          <SettingsGroup>
+          <SettingsGroup title="Choose one to open">
             {organizations.map(({ id }) => (
               <OrganizationRow
                 key={id}
@@ -60,13 +60,13 @@ export function OrganizationPickerScreen() {
         <Button
           label="Create organization"
           icon={Plus}
-          size="large"
+          variant={organizations.length === 0 ? 'primary' : 'tinted'}
           onPress={() => setOpenSheet('create')}
         />
         <Button
           label="Join with code"
           icon={KeyRound}
-          variant="tinted"
+          variant="outlined"
           onPress={() => setOpenSheet('join')}
         />
       </ScreenFooter>

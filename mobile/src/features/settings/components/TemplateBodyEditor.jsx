@@ -4,10 +4,11 @@ import { countCodePoints } from '@leadlark/domain/text';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Banner } from '../../../design-system/components/Banner.jsx';
 import { Chip } from '../../../design-system/components/Chip.jsx';
+import { ChipScrollRow } from '../../../design-system/components/ChipScrollRow.jsx';
 import { FieldContainer } from '../../../design-system/components/FieldContainer.jsx';
 import { FormTextField } from '../../../design-system/components/FormFields.jsx';
 import { spacing } from '../../../design-system/tokens/layout.js';
@@ -66,9 +67,8 @@ export function TemplateBodyEditor({ form }) {
         multiline
         onSelectionChange={handleSelectionChange}
       />
-      {warning && <Banner tone="amber" message={warning} />}
       <FieldContainer label="Insert a placeholder">
-        <View style={styles.chips}>
+        <ChipScrollRow style={styles.edgeToEdge}>
           {TEMPLATE_PLACEHOLDERS.map(placeholderName => (
             <Chip
               key={placeholderName}
@@ -78,13 +78,14 @@ export function TemplateBodyEditor({ form }) {
               onPress={() => addPlaceholder(placeholderName)}
             />
           ))}
-        </View>
+        </ChipScrollRow>
       </FieldContainer>
+      {warning && <Banner tone="amber" message={warning} />}
       {body.trim() !== '' && <TemplatePreview body={body.trim()} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  edgeToEdge: { marginHorizontal: -spacing.screen },
 });

@@ -27,6 +27,11 @@ export function TemplateFormScreen({ route }) {
   });
   const { form, control, closeForm } = settingForm;
 
+  function handleDeleted() {
+    setIsDeleteOpen(false);
+    closeForm();
+  }
+
   return (
     <ManagerScreen
       title={initialTemplate ? 'Edit template' : 'New template'}
@@ -54,7 +59,7 @@ export function TemplateFormScreen({ route }) {
         recordId={templateId}
         name={initialTemplate?.title}
         message="Messages already sent with it stay in each lead's history."
-        onDeleted={closeForm}
+        onDeleted={handleDeleted}
       />
     </ManagerScreen>
   );

@@ -54,7 +54,7 @@ export function SyncStatusScreen({ navigation }) {
         <Button
           label="Sync now"
           icon={RefreshCw}
-          size="large"
+          variant="tinted"
           disabled={!isOnline}
           onPress={() => dispatch(syncAllOrganizations())}
         />

@@ -74,9 +74,10 @@ export function InviteCard() {
   const organization = useSelector(selectOrganization);
   const isOnline = useSelector(selectIsDeviceOnline);
   const hasValidCode = Boolean(organization.inviteCode) && organization.inviteExpiresAt > now;
+  const successMessage = hasValidCode ? 'The previous code no longer works' : undefined;
   const createAction = {
     disabled: !isOnline,
-    onPress: () => dispatchWithToast(createInviteCode()),
+    onPress: () => dispatchWithToast(createInviteCode(), { successMessage }),
   };
 
   return (
@@ -88,7 +89,7 @@ export function InviteCard() {
             Invite a teammate
           </ThemedText>
           <ThemedText variant="caption" color="textSecondary">
-            For 7 days, anyone with the code can join as an agent.
+            Anyone with the code joins as an agent.
           </ThemedText>
         </View>
       </View>
