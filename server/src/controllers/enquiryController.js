@@ -17,11 +17,16 @@ const HONEYPOT_FIELD = 'leave_empty';
 const ADDRESS_LIMIT = { name: 'enquiryByAddress', maxAttempts: 60, windowSeconds: 10 * 60 };
 const TOKEN_LIMIT = { name: 'enquiryByToken', maxAttempts: 1000, windowSeconds: 60 * 60 };
 
+/** Browsers send a line break as CRLF, and webhooks send null for an empty field. */
+function normalizeMessage(message) {
+  return typeof message === 'string' ? message.replaceAll('\r\n', '\n') : (message ?? '');
+}
+
 const enquirySchema = object({
   name: leadSchema.fields.name,
   phone: leadSchema.fields.phone,
   email: leadSchema.fields.email.default(null),
-  message: leadSchema.fields.notes.transform(message => message ?? '').default(''),
+  message: leadSchema.fields.notes.transform(normalizeMessage).default(''),
 });
 
 function validateEnquiry(body, { defaultCountry }) {

@@ -5,6 +5,7 @@ import { ImportFileError } from './importFileError.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const DELIMITER_SAMPLE_ROW_COUNT = 30;
+const DELIMITER_SAMPLE_LENGTH = 100_000;
 
 function parseSample(text, options) {
   return Papa.parse(text, {
@@ -30,20 +31,31 @@ function removeSpacesBeforeQuotedCells(text, delimiter) {
   return text.replace(new RegExp(`(?<=^|[${delimiter}]) *((?:"[^"]*")+)`, 'gm'), '$1');
 }
 
-/** Returns the rows of a CSV or TSV text, empty rows included. */
-export function parseDelimitedText(text) {
-  const delimiter = detectDelimiter(text);
-  const { data, errors } = Papa.parse(removeSpacesBeforeQuotedCells(text, delimiter), {
-    delimiter,
-  });
-
-  // An unbalanced quote joins the rows after it into one cell, so no later row can be trusted.
+/** An unbalanced quote joins the rows after it into one cell, so no later row can be trusted. */
+function assertBalancedQuotes(errors, rowNumber) {
   const quoteError = errors.find(error => error.type === 'Quotes');
   if (quoteError) {
-    const rowNumber = quoteError.row + 1;
-    throw new ImportFileError('file_quote_unclosed', `row ${rowNumber}: ${quoteError.message}`, {
-      rowNumber,
-    });
+    const message = `row ${rowNumber}: ${quoteError.message}`;
+    throw new ImportFileError('file_quote_unclosed', message, { rowNumber });
   }
-  return data.map(cells => cells.map(unescapeFormula));
+}
+
+/** Returns `[{ rowNumber, cells }]` for a CSV or TSV text. */
+export function parseDelimitedText(text) {
+  const delimiter = detectDelimiter(text.slice(0, DELIMITER_SAMPLE_LENGTH));
+  const rows = [];
+  let rowNumber = 0;
+  Papa.parse(removeSpacesBeforeQuotedCells(text, delimiter), {
+    delimiter,
+    // Excel can save a million empty rows, which must not be held in memory at once.
+    fastMode: false,
+    step({ data: cells, errors }) {
+      rowNumber += 1;
+      assertBalancedQuotes(errors, rowNumber);
+      if (cells.some(Boolean)) {
+        rows.push({ rowNumber, cells: cells.map(unescapeFormula) });
+      }
+    },
+  });
+  return rows;
 }

@@ -18,9 +18,13 @@ function cleanCell(cell) {
   return typeof cell === 'string' ? sanitizeText(cell).trim() : cell;
 }
 
-function listFilledRows(cellRows) {
-  return cellRows
-    .map((cells, index) => ({ rowNumber: index + 1, cells: cells.map(cleanCell) }))
+function numberRows(cellRows) {
+  return cellRows.map((cells, index) => ({ rowNumber: index + 1, cells }));
+}
+
+function listFilledRows(rows) {
+  return rows
+    .map(({ rowNumber, cells }) => ({ rowNumber, cells: cells.map(cleanCell) }))
     .filter(row => row.cells.some(cell => cell !== ''));
 }
 
@@ -41,8 +45,8 @@ function hasPhoneCell(row, country) {
   return row.cells.some(cell => isPhoneCell(cell, country));
 }
 
-function createTable(cellRows, country) {
-  const rows = listFilledRows(cellRows);
+function createTable(fileRows, country) {
+  const rows = listFilledRows(fileRows);
   const headerIndex = findHeaderIndex(rows, country);
   if (headerIndex === -1) {
     const columnCount = rows.reduce((count, row) => Math.max(count, row.cells.length), 0);
@@ -58,7 +62,7 @@ async function readWorkbookTable(buffer, { country, sheetName }) {
   const sheets = await readWorkbook(buffer);
   const tables = sheets.map(sheet => ({
     sheetName: sheet.name,
-    ...createTable(sheet.rows, country),
+    ...createTable(numberRows(sheet.rows), country),
   }));
   const hasLeads = ({ rows }) =>
     rows.slice(0, HEADER_SEARCH_ROW_COUNT).some(row => hasPhoneCell(row, country));
@@ -77,7 +81,11 @@ function readTextTable(buffer, { country }) {
     throw new ImportFileError('file_format_unsupported', 'file is HTML, XML or JSON');
   }
   const table = isVCardText(text)
-    ? { format: 'vcard', headers: VCARD_HEADERS, rows: listFilledRows(parseVCards(text)) }
+    ? {
+        format: 'vcard',
+        headers: VCARD_HEADERS,
+        rows: listFilledRows(numberRows(parseVCards(text))),
+      }
     : { format: 'csv', ...createTable(parseDelimitedText(text), country) };
   return { sheetName: null, sheetNames: [], ...table };
 }

@@ -1,7 +1,7 @@
 import { Router } from 'express';
 import { createCaptureTokenController } from '../controllers/captureTokenController.js';
 import { createImportController } from '../controllers/importController.js';
-import { createFileParser } from '../imports/parserThread.js';
+import { createFileParser } from '../imports/createFileParser.js';
 import { authenticate } from '../middleware/authenticate.js';
 import { receiveFile } from '../middleware/receiveFile.js';
 import { requireMembership } from '../middleware/requireMembership.js';

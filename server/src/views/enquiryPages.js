@@ -13,7 +13,7 @@ export function renderEnquiryForm(response, { organization, values = {}, errors 
   renderEnquiryPage(response, {
     organizationName: organization.name,
     title: 'Send an enquiry',
-    message: 'Leave your number and we will get back to you.',
+    message: 'We will get back to you soon.',
     values,
     errors,
   });

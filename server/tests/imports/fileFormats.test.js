@@ -115,6 +115,12 @@ describe('text files', () => {
     assert.equal(lead.name, 'Rao, Meera');
   });
 
+  test('keeps the space before a quotation inside a quoted cell', async () => {
+    const [lead] = await readLeads(buildTextFile('Phone,Name', '9800000003,"Rao, ""Meera"""'));
+
+    assert.equal(lead.name, 'Rao, "Meera"');
+  });
+
   test('keeps the first row of a file without a header', async () => {
     const leads = await readLeads(buildTextFile('9800000001,Asha', '9800000002,Meera'));
 

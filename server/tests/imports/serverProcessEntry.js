@@ -2,6 +2,5 @@
 import { startIntakeServer } from './intakeHelpers.js';
 
 const server = await startIntakeServer({ databaseUrl: process.env.DATABASE_URL });
-process.on('message', () => process.send(process.resourceUsage()));
 process.on('disconnect', () => process.exit());
 process.send(server.url);

@@ -11,17 +11,13 @@ export async function startServerProcess(databaseUrl) {
   const [url] = await once(child, 'message');
 
   return {
+    pid: child.pid,
+
     request(method, path, { accessToken = '', orgId = '' } = {}) {
       const client = supertest(url);
       return client[method.toLowerCase()](path)
         .auth(accessToken, { type: 'bearer' })
         .set('X-Org-Id', orgId);
-    },
-
-    async getResourceUsage() {
-      child.send('resourceUsage');
-      const [resourceUsage] = await once(child, 'message');
-      return resourceUsage;
     },
 
     async killProcess() {
