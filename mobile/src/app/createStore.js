@@ -3,6 +3,7 @@ import { sessionReducer } from '../features/auth/sessionSlice.js';
 import { leadListReducer } from '../features/lead-list/leadListSlice.js';
 import { preferencesReducer } from '../features/settings/preferencesSlice.js';
 import { navigationReducer } from '../navigation/navigationSlice.js';
+import { notificationsReducer } from '../notifications/notificationsSlice.js';
 import { replicasReducer } from '../sync/replicasSlice.js';
 import { deviceReducer } from './deviceSlice.js';
 
@@ -13,6 +14,7 @@ export function createStore(dependencies) {
       device: deviceReducer,
       leadList: leadListReducer,
       navigation: navigationReducer,
+      notifications: notificationsReducer,
       preferences: preferencesReducer,
       replicas: replicasReducer,
       session: sessionReducer,
