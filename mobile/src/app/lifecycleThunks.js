@@ -3,13 +3,15 @@ import { restoreSession } from '../features/auth/signInThunks.js';
 import { handleMembershipLoss } from '../features/auth/signOutThunks.js';
 import { refreshOrganizations } from '../features/organizations/organizationThunks.js';
 import { loadPreferences } from '../features/settings/preferencesSlice.js';
+import { refreshReminders } from '../notifications/reminderThunks.js';
 import { syncAllOrganizations } from '../sync/syncThunks.js';
+import { waitWithBackgroundTimeout } from './backgroundTimeout.js';
 import { connectivityChanged } from './deviceSlice.js';
 import { logUnexpectedError } from './logUnexpectedError.js';
 
 /** Catches up with the server after start-up, a reconnection or a return to the foreground. */
 export function refreshFromServer() {
-  return async (dispatch, getState, { services }) => {
+  return async (dispatch, getState, { services, pushSync, settingsSync }) => {
     // iOS reports no connectivity changes while the app is in the background.
     dispatch(connectivityChanged(await services.network.fetchIsOnline()));
     const { session, device } = getState();
@@ -17,8 +19,19 @@ export function refreshFromServer() {
       await Promise.all([
         dispatch(syncAllOrganizations()),
         dispatch(refreshOrganizations()).catch(logUnexpectedError),
+        settingsSync.requestRun(),
+        pushSync.requestRun(),
       ]);
     }
+  };
+}
+
+/** The schedule is refilled before the network is tried, and again for what the sync has changed. */
+export function runBackgroundFetch() {
+  return async (dispatch, getState, { reconciler }) => {
+    await dispatch(refreshReminders());
+    await waitWithBackgroundTimeout(dispatch(refreshFromServer()));
+    await reconciler.reconcileSchedule();
   };
 }
 

@@ -1,3 +1,4 @@
+import { refreshReminders } from '../notifications/reminderThunks.js';
 import { syncOrganization } from '../sync/syncThunks.js';
 import { appStateChanged, connectivityChanged } from './deviceSlice.js';
 import { refreshFromServer } from './lifecycleThunks.js';
@@ -22,6 +23,7 @@ export function subscribeToEvents(store, { services, realtime }) {
   function handleAppStateChange(appState) {
     store.dispatch(appStateChanged(appState));
     if (appState === 'active') {
+      store.dispatch(refreshReminders());
       store.dispatch(refreshFromServer());
     }
   }

@@ -1,4 +1,5 @@
 import { io } from 'socket.io-client';
+import { createInboxPushGateway } from '../notifications/inboxPushGateway.js';
 import { appState } from './appState.js';
 import { backgroundFetch } from './backgroundFetch.js';
 import { clipboard } from './clipboard.js';
@@ -19,6 +20,7 @@ export function createNativeServices() {
     backgroundFetch,
     clipboard,
     connectSocket: io,
+    createPushGateway: createInboxPushGateway,
     dateTimePicker,
     documentPicker,
     haptics,

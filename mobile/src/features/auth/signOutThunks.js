@@ -1,3 +1,5 @@
+import { logUnexpectedError } from '../../app/logUnexpectedError.js';
+import { getNotificationSettingsKey } from '../../notifications/settingsThunks.js';
 import { deleteReplica, deleteReplicaCache } from '../../storage/replica.js';
 import { closeAllReplicas } from '../../sync/replicaThunks.js';
 import { selectUnsyncedCount } from '../../sync/syncSelectors.js';
@@ -13,12 +15,20 @@ function endSession({ notice = null, deleteData }) {
     if (session.status !== 'signedIn') {
       return;
     }
+    const { deviceStore, pushGateway, reconciler, sessionEnd, tokenManager } = dependencies;
+    sessionEnd.isInProgress = true;
     try {
+      // Not awaited: signing out works offline, and the server also drops the token with its session.
+      pushGateway.unregister().catch(logUnexpectedError);
       await dispatch(closeAllReplicas());
-      await deleteData?.(session, dependencies);
-      await dependencies.deviceStore.removeValue(SIGNED_IN_USER_KEY);
-      await dependencies.tokenManager.revokeTokens();
+      if (deleteData) {
+        await reconciler.removeNotifications().catch(logUnexpectedError);
+        await deleteData(session, dependencies);
+      }
+      await deviceStore.removeValue(SIGNED_IN_USER_KEY);
+      await tokenManager.revokeTokens();
     } finally {
+      sessionEnd.isInProgress = false;
       dispatch(signedOut(notice));
     }
   };
@@ -28,6 +38,7 @@ async function deleteAllData({ user, organizations }, { services, deviceStore })
   for (const { id: orgId } of organizations) {
     await deleteReplica(services.storage, { userId: user.id, orgId });
   }
+  await deviceStore.removeValue(getNotificationSettingsKey(user.id));
   await deviceStore.removeValue(getSessionKey(user.id));
 }
 
@@ -42,9 +53,14 @@ export function signOut() {
   return endSession({ deleteData: deleteAllData });
 }
 
-/** Keeps the user's data, which only their next sign-in opens. */
+/** Keeps the user's reminders, and their data, which only their next sign-in opens. */
 export function expireSession() {
-  return endSession({ notice: { reason: 'session_expired' } });
+  return async (dispatch, getState, { sessionEnd }) => {
+    // Requests are also refused during a sign-out, as after the account has been deleted.
+    if (!sessionEnd.isInProgress) {
+      await dispatch(endSession({ notice: { reason: 'session_expired' } }));
+    }
+  };
 }
 
 /** reason is the error code `membership_deactivated` or `membership_not_found`. */
