@@ -5,7 +5,7 @@ import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 
-const TEST_FILES = ['**/*.test.{js,jsx}', '**/tests/**', '**/testing/**'];
+const TEST_FILES = ['**/*.test.{js,jsx}', '**/tests/**', '**/testing/**', 'reliability/**'];
 const APP_FILES = ['mobile/index.js', 'mobile/src/**/*.{js,jsx}'];
 const HERMES_FILES = [...APP_FILES, 'domain/src/**/*.js'];
 
@@ -92,7 +92,7 @@ const IMPORT_ZONES = [
   { target: 'domain', from: ['mobile', 'server'] },
   { target: 'mobile', from: 'server' },
   { target: 'server', from: 'mobile' },
-  { target: ['domain', 'mobile', 'server'], from: ['benchmarks', 'dev', 'e2e'] },
+  { target: ['domain', 'mobile', 'server'], from: ['benchmarks', 'dev', 'e2e', 'reliability'] },
   { target: 'mobile/src/design-system', from: 'mobile/src/features' },
   { target: 'mobile/src/!(native)/**', from: 'mobile/src/native' },
 ];
