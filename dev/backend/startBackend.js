@@ -14,7 +14,13 @@ const MIN_BCRYPT_COST = 4;
 const logger = { info() {}, warn: console.warn, error: console.error };
 
 /** Starts the real server over HTTP, with an SMTP receiver for its mail. */
-export function startBackend({ databaseUrl, host = '127.0.0.1', apiPort = 0, smtpPort = 0 }) {
+export function startBackend({
+  databaseUrl,
+  host = '127.0.0.1',
+  apiPort = 0,
+  smtpPort = 0,
+  pushSender = createInboxPushSender(),
+}) {
   return startWithCleanup(async defer => {
     const mailReceiver = await startMailReceiver({ port: smtpPort });
     defer(mailReceiver.close);
@@ -34,7 +40,7 @@ export function startBackend({ databaseUrl, host = '127.0.0.1', apiPort = 0, smt
       },
       pool,
       mailer: createSmtpMailer({ smtpUrl: mailReceiver.url, mailFrom: 'leadlark@example.com' }),
-      pushSender: createInboxPushSender(),
+      pushSender,
       logger,
     });
     defer(server.close);
@@ -51,11 +57,11 @@ export function startBackend({ databaseUrl, host = '127.0.0.1', apiPort = 0, smt
 }
 
 /** Starts a backend on ephemeral ports and a temporary database, which `close` drops. */
-export function startTemporaryBackend() {
+export function startTemporaryBackend({ pushSender } = {}) {
   return startWithCleanup(async defer => {
     const database = await createTemporaryDatabase();
     defer(database.drop);
-    const backend = await startBackend({ databaseUrl: database.url });
+    const backend = await startBackend({ databaseUrl: database.url, pushSender });
     defer(backend.close);
     return backend;
   });

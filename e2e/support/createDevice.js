@@ -1,3 +1,4 @@
+import { ENVIRONMENT_PATH } from '../../dev/preview/environment.js';
 import { signIn } from './signIn.js';
 
 export const DEVICE_TIME_ZONE = 'Asia/Kolkata';
@@ -68,6 +69,7 @@ function createPageActions(page, controls) {
  * @param options.user An account or member from the API client, to sign in as.
  * @param options.time The device's initial time. The clock runs on from it. `advanceClock` requires
  * it, because Playwright must replace the timers before the page loads.
+ * @param options.environment Replaces the preview's environment: `{ apiUrl, hasFakePushGateway }`.
  */
 export async function createDevice({
   browser,
@@ -78,6 +80,7 @@ export async function createDevice({
   height = 844,
   deviceScaleFactor = 1,
   time,
+  environment,
 }) {
   const context = await browser.newContext({
     viewport: { width, height },
@@ -89,6 +92,11 @@ export async function createDevice({
   });
   if (time) {
     await context.clock.install({ time });
+  }
+  if (environment) {
+    await context.route(previewUrl + ENVIRONMENT_PATH, route =>
+      route.fulfill({ json: environment }),
+    );
   }
 
   const page = await context.newPage();

@@ -1,3 +1,4 @@
+import { createInboxPushGateway } from '../../../mobile/src/notifications/inboxPushGateway.js';
 import { createFakeServices } from '../../fakes/createFakeServices.js';
 import { createDeviceState } from '../../fakes/deviceState.js';
 import { DateTimeDialog } from './DateTimeDialog.jsx';
@@ -20,7 +21,7 @@ function createPersistentDeviceState(storageKey) {
 }
 
 /** Creates a fake phone whose state outlives a page load, and whose pickers are browser inputs. */
-export function createBrowserDevice(deviceName) {
+export function createBrowserDevice(deviceName, { hasFakePushGateway }) {
   const storageKey = `leadlark-device-${deviceName}`;
   const deviceState = createPersistentDeviceState(storageKey);
   const storageBackend = createIndexedDbBackend(storageKey);
@@ -33,6 +34,7 @@ export function createBrowserDevice(deviceName) {
     controls,
     services: {
       ...services,
+      createPushGateway: hasFakePushGateway ? services.createPushGateway : createInboxPushGateway,
       dateTimePicker: { Dialog: DateTimeDialog },
       documentPicker: { pickFile },
     },

@@ -12,8 +12,10 @@ installRendererPolyfills();
 // A phone has its fonts before the first layout. Loading them later would resize measured views.
 await Promise.all([...document.fonts].map(font => font.load()));
 
-const { apiUrl } = await fetchJson(ENVIRONMENT_PATH);
-const { services, controls, deviceState } = createBrowserDevice(getDeviceName());
+const { apiUrl, hasFakePushGateway = false } = await fetchJson(ENVIRONMENT_PATH);
+const { services, controls, deviceState } = createBrowserDevice(getDeviceName(), {
+  hasFakePushGateway,
+});
 const rootElement = document.getElementById('app');
 const appProcess = createAppProcess({ services, apiUrl, rootElement });
 
