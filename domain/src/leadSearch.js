@@ -61,14 +61,36 @@ function listPhoneFragments(term, defaultCountry) {
   return fragments.filter(Boolean);
 }
 
+// The two functions below run for every lead on every keystroke. On Hermes, their loops are faster
+// than some() and every(), which need a closure for each lead.
+
+/** container is a string or an array. */
+function includesAny(container, values) {
+  for (let index = 0; index < values.length; index++) {
+    if (container.includes(values[index])) {
+      return true;
+    }
+  }
+  return false;
+}
+
+function matchesAll(entry, predicates) {
+  for (let index = 0; index < predicates.length; index++) {
+    if (!predicates[index](entry)) {
+      return false;
+    }
+  }
+  return true;
+}
+
 function createWordPredicate(word, tags) {
-  const tagIds = new Set(
-    tags.filter(tag => normalizeSearchText(tag.name).includes(word)).map(tag => tag.id),
-  );
-  if (tagIds.size === 0) {
+  const tagIds = tags
+    .filter(tag => normalizeSearchText(tag.name).includes(word))
+    .map(tag => tag.id);
+  if (tagIds.length === 0) {
     return entry => entry.text.includes(word);
   }
-  return entry => entry.text.includes(word) || entry.lead.tagIds.some(id => tagIds.has(id));
+  return entry => entry.text.includes(word) || includesAny(entry.lead.tagIds, tagIds);
 }
 
 function createTermPredicate(term, { tags, defaultCountry }) {
@@ -78,9 +100,7 @@ function createTermPredicate(term, { tags, defaultCountry }) {
   const fragments = listPhoneFragments(term, defaultCountry);
   // The digit groups may also be separate numbers in the notes, such as `400` and `5`.
   const wordPredicates = term.split(' ').map(word => createWordPredicate(word, tags));
-  return entry =>
-    fragments.some(fragment => entry.lead.phone.includes(fragment)) ||
-    wordPredicates.every(matchesWord => matchesWord(entry));
+  return entry => includesAny(entry.lead.phone, fragments) || matchesAll(entry, wordPredicates);
 }
 
 /**

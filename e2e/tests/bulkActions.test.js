@@ -41,7 +41,7 @@ test('an offline bulk change of the filtered leads reaches a second device', asy
 
   await getButton(page, 'Meera Rao').click({ delay: LONG_PRESS_MS });
   await getButton(page, 'Select all').click();
-  await getButton(page, 'Status').click();
+  await getButton(page, 'Set status').click();
   await page.getByRole('radio', { name: 'Qualified' }).click();
   await getButton(page, 'Move 2 leads').click();
   await expect(getPendingMarks(page)).toHaveCount(2);

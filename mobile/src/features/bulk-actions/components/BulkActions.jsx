@@ -54,7 +54,7 @@ export function BulkActions({ selection }) {
 
   const barActions = [
     canAssign && { label: 'Assign', icon: UserCheck, onPress: createOpener('assignment') },
-    { label: 'Status', icon: CircleDot, onPress: createOpener('status') },
+    { label: 'Set status', icon: CircleDot, onPress: createOpener('status') },
     { label: 'Schedule', icon: CalendarPlus, onPress: createOpener('followUp') },
     { label: 'More', icon: Ellipsis, onPress: createOpener('menu') },
   ].filter(Boolean);

@@ -8,6 +8,7 @@ import { PlanConfirmationSheet } from './PlanConfirmationSheet.jsx';
 export function BulkDeletionSheet({ leads, visible, onClose, onSave }) {
   const actor = useSelector(selectCurrentMember);
   const plan = planDeletion(visible ? leads : [], actor);
+  const label = `Delete ${formatCount(plan.leadCount, 'lead')}`;
 
   return (
     <PlanConfirmationSheet
@@ -15,9 +16,9 @@ export function BulkDeletionSheet({ leads, visible, onClose, onSave }) {
       visible={visible}
       onClose={onClose}
       plan={plan}
-      title={`Delete ${formatCount(plan.leadCount, 'lead')}?`}
+      title={`${label}?`}
       message={`Open follow-ups are cancelled. You can restore a lead from Trash for ${TRASH_RETENTION_DAYS} days.`}
-      confirmLabel="Delete"
+      confirmLabel={label}
       onConfirm={() => onSave(plan, { verb: 'Deleted', isUndoable: false })}
     />
   );

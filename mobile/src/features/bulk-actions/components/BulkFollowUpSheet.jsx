@@ -1,14 +1,11 @@
 import { planFollowUps } from '@leadlark/domain/bulkPlans';
 import { useEffect } from 'react';
-import { useController } from 'react-hook-form';
 import { BottomSheet } from '../../../design-system/components/BottomSheet.jsx';
 import { Button } from '../../../design-system/components/Button.jsx';
-import { FormChipGroup, FormTextField } from '../../../design-system/components/FormFields.jsx';
 import { formatCount } from '../../../formatting/text.js';
 import { useValidatedForm } from '../../../forms/useValidatedForm.js';
-import { FollowUpTimeField } from '../../follow-ups/components/FollowUpTimeField.jsx';
+import { FollowUpFields } from '../../follow-ups/components/FollowUpFields.jsx';
 import { followUpFormSchema } from '../../follow-ups/followUpFormSchema.js';
-import { FOLLOW_UP_TYPE_OPTIONS } from '../../follow-ups/followUpOptions.js';
 
 export function BulkFollowUpSheet({ leads, onSave, ...sheetProps }) {
   const { form, control, submit, isSubmitting } = useValidatedForm({
@@ -16,7 +13,6 @@ export function BulkFollowUpSheet({ leads, onSave, ...sheetProps }) {
     defaultValues: { dueAt: null, type: 'call', note: '' },
     onSubmit: values => onSave(planFollowUps(leads, values), { verb: 'Scheduled for' }),
   });
-  const { field, fieldState } = useController({ control, name: 'dueAt' });
   const hasLeads = leads.length > 0;
 
   // The values survive a dismissal of the sheet, and are discarded with the selection.
@@ -41,19 +37,7 @@ export function BulkFollowUpSheet({ leads, onSave, ...sheetProps }) {
       footer={footer}
       {...sheetProps}
     >
-      <FollowUpTimeField
-        value={field.value}
-        onChange={field.onChange}
-        error={fieldState.error?.message}
-      />
-      <FormChipGroup control={control} name="type" label="Type" options={FOLLOW_UP_TYPE_OPTIONS} />
-      <FormTextField
-        control={control}
-        name="note"
-        label="Note"
-        placeholder="Optional"
-        returnKeyType="done"
-      />
+      <FollowUpFields control={control} />
     </BottomSheet>
   );
 }

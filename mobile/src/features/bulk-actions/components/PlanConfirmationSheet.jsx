@@ -3,11 +3,16 @@ import { ConfirmationSheet } from '../../../design-system/components/Confirmatio
 import { describeSkippedLeads } from '../describeSkippedLeads.js';
 
 /** A ConfirmationSheet that also says which leads plan skips. */
-export function PlanConfirmationSheet({ plan, ...sheetProps }) {
+export function PlanConfirmationSheet({ plan, title, ...sheetProps }) {
   const skippedText = describeSkippedLeads(plan);
+  const isEmpty = plan.leadCount === 0;
 
   return (
-    <ConfirmationSheet confirmDisabled={plan.leadCount === 0} {...sheetProps}>
+    <ConfirmationSheet
+      title={isEmpty ? 'Nothing to change' : title}
+      confirmDisabled={isEmpty}
+      {...sheetProps}
+    >
       {skippedText !== '' && <Banner tone="amber" message={skippedText} />}
     </ConfirmationSheet>
   );
