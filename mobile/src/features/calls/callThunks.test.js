@@ -1,6 +1,12 @@
-import { buildFollowUp, buildLead } from '@leadlark/domain/testing/recordFactories';
+import {
+  AGENT_ID,
+  buildFollowUp,
+  buildLead,
+  OWNER_ID,
+} from '@leadlark/domain/testing/recordFactories';
 import { v4 as createUuid } from 'uuid';
 import { createTestDevice } from '../../testing/createTestDevice.js';
+import { saveLead } from '../leads/leadThunks.js';
 import { buildCallFormValues, callFormSchema } from './callForm.js';
 import { logCall } from './callThunks.js';
 
@@ -75,6 +81,26 @@ test('saving a call twice schedules one next follow-up', async () => {
   const server = await logCallFromFollowUp(values, { saveCount: 2 });
 
   expect(listFollowUpStates(server)).toEqual(['done', 'scheduled']);
+});
+
+test('logs a call whose lead was reassigned during the call', async () => {
+  const lead = buildLead({ assigneeId: AGENT_ID });
+  const ownerDevice = await createTestDevice({ records: { lead: [lead] } });
+  const agentDevice = await createTestDevice({ server: ownerDevice.server, userId: AGENT_ID });
+  await ownerDevice.dispatch(saveLead(lead.id, { assigneeId: OWNER_ID }));
+  await ownerDevice.sync();
+  await agentDevice.sync();
+  const values = {
+    ...buildCallFormValues(CALLED_AT),
+    outcome: 'connected',
+    nextDueAt: NEXT_DUE_AT,
+  };
+
+  await agentDevice.dispatch(logCall({ id: createUuid(), leadId: lead.id }, values));
+  await agentDevice.sync();
+
+  const calls = ownerDevice.server.getRecords('activity').filter(({ kind }) => kind === 'call');
+  expect(calls).toMatchObject([{ leadId: lead.id, userId: AGENT_ID }]);
 });
 
 test('callFormSchema refuses a call in the future', () => {

@@ -1,9 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fillField, pressButton, pressControl } from '../../testing/screenActions.js';
 import {
-  enterText,
   getSyncedRecords,
-  pressButton,
-  pressControl,
   renderLeadDetail,
   restartApp,
   returnToApp,
@@ -68,7 +66,7 @@ test('Did not call logs nothing', async () => {
 
 test('keeps the typed note across a restart', async () => {
   const device = await callAndReturn();
-  await enterText('Note', 'Wants 5 kW');
+  await fillField('Note', 'Wants 5 kW');
 
   await restartApp(device);
 

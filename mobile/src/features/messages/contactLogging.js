@@ -10,9 +10,6 @@ export const pastTimeField = timestampField.test({
   test: at => at <= new Date().toISOString(),
 });
 
-export const LEAD_UNAVAILABLE_MESSAGE =
-  "This can't be logged, because the lead is no longer yours.";
-
 export function selectCanMarkContacted(state, { leadId, orgId }) {
   return selectAvailableLead(state, leadId, orgId)?.status === 'new';
 }

@@ -3,14 +3,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { ROUTES } from '../../navigation/routeNames.js';
 import { renderApp } from '../../testing/renderApp.jsx';
-import {
-  enterText,
-  getSyncedRecords,
-  pressButton,
-  pressControl,
-  renderLeadDetail,
-  returnToApp,
-} from '../leads/testing/leadScreens.js';
+import { fillField, pressButton, pressControl } from '../../testing/screenActions.js';
+import { getSyncedRecords, renderLeadDetail, returnToApp } from '../leads/testing/leadScreens.js';
 import { listPendingContacts } from './pendingContacts.js';
 
 function renderComposer({ body = 'Hi {name}' } = {}) {
@@ -46,7 +40,7 @@ describe('Compose', () => {
 
   test('Undo restores the text that a template replaced', async () => {
     await renderComposer();
-    await enterText('Message', 'See you at 4');
+    await fillField('Message', 'See you at 4');
     await pressButton('Greeting');
 
     await pressButton('Undo');
@@ -182,7 +176,7 @@ describe('Log a reply', () => {
 
   test('saves an earlier time', async () => {
     const device = await openReplySheet();
-    await enterText('Reply', 'Yes');
+    await fillField('Reply', 'Yes');
     for (const pickerName of ['Received, date', 'Received, time']) {
       await pressButton(pickerName);
       await act(async () => device.controls.confirmDateTimePicker(new Date('2026-04-13T06:30Z')));
@@ -197,7 +191,7 @@ describe('Log a reply', () => {
 
   test('keeps the typed text after the sheet is closed', async () => {
     await openReplySheet();
-    await enterText('Reply', 'Call after 6');
+    await fillField('Reply', 'Call after 6');
     await pressButton('Close');
     await waitFor(() =>
       expect(screen.queryAllByText('Save reply', { includeHiddenElements: true }).length).toBe(0),

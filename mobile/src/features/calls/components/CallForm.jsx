@@ -2,6 +2,7 @@ import { CALL_OUTCOMES } from '@leadlark/domain/constants';
 import { CALL_OUTCOME_LABELS } from '@leadlark/domain/labels';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { Button } from '../../../design-system/components/Button.jsx';
 import {
   FormChipGroup,
@@ -10,21 +11,21 @@ import {
 } from '../../../design-system/components/FormFields.jsx';
 import { spacing } from '../../../design-system/tokens/layout.js';
 import { SubmitErrorBanner } from '../../../forms/SubmitErrorBanner.jsx';
-import { useFormDraft } from '../../messages/useFormDraft.js';
+import { useFormDraft } from '../../../forms/useFormDraft.js';
 import { useValidatedForm } from '../../../forms/useValidatedForm.js';
 import { FollowUpTimeField } from '../../follow-ups/components/FollowUpTimeField.jsx';
+import { selectAvailableLead } from '../../leads/leadSelectors.js';
 import { ContactOptions } from '../../messages/components/ContactOptions.jsx';
-import { LEAD_UNAVAILABLE_MESSAGE } from '../../messages/contactLogging.js';
 import { buildCallFormValues, callFormSchema, getShouldCompleteFollowUp } from '../callForm.js';
 
 const OUTCOME_OPTIONS = CALL_OUTCOMES.map(value => ({ value, label: CALL_OUTCOME_LABELS[value] }));
 
 /** The content of a call sheet. onDiscard adds the answer "Did not call". */
 export function CallForm({ call, draftKey, isTimeEditable = false, onSave, onDiscard }) {
+  const lead = useSelector(state => selectAvailableLead(state, call.leadId, call.orgId));
   const { form, control, submit } = useValidatedForm({
     schema: callFormSchema,
     defaultValues: buildCallFormValues(call.startedAt),
-    fieldErrorsByCode: { record_not_found: { message: LEAD_UNAVAILABLE_MESSAGE } },
     onSubmit: saveCall,
   });
   const { markSaved } = useFormDraft(form, draftKey);
@@ -54,13 +55,15 @@ export function CallForm({ call, draftKey, isTimeEditable = false, onSave, onDis
         placeholder="Optional"
         returnKeyType="done"
       />
-      <FollowUpTimeField
-        label="Next follow-up"
-        optional
-        value={nextDueAt.field.value}
-        onChange={nextDueAt.field.onChange}
-        error={nextDueAt.fieldState.error?.message}
-      />
+      {lead && (
+        <FollowUpTimeField
+          label="Next follow-up"
+          optional
+          value={nextDueAt.field.value}
+          onChange={nextDueAt.field.onChange}
+          error={nextDueAt.fieldState.error?.message}
+        />
+      )}
       <ContactOptions
         contact={call}
         hasReachedLead={values.outcome === 'connected'}

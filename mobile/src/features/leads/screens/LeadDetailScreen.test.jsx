@@ -8,12 +8,8 @@ import { act, screen } from '@testing-library/react-native';
 import { navigationRequested } from '../../../navigation/navigationSlice.js';
 import { ROUTES } from '../../../navigation/routeNames.js';
 import { renderApp } from '../../../testing/renderApp.jsx';
-import {
-  getSyncedRecords,
-  pressButton,
-  pressControl,
-  renderLeadDetail,
-} from '../testing/leadScreens.js';
+import { pressButton, pressControl } from '../../../testing/screenActions.js';
+import { getSyncedRecords, renderLeadDetail } from '../testing/leadScreens.js';
 
 describe('status', () => {
   test('a step adds the change to the timeline', async () => {

@@ -12,20 +12,15 @@ import { selectOutboxEntries } from '../../../sync/recordSelectors.js';
 import { createTestDevice } from '../../../testing/createTestDevice.js';
 import { renderApp } from '../../../testing/renderApp.jsx';
 import { deleteLead, saveLead } from '../leadThunks.js';
-import {
-  enterText,
-  getSyncedRecords,
-  pressButton,
-  pressControl,
-  restartApp,
-} from '../testing/leadScreens.js';
+import { fillField, pressButton, pressControl } from '../../../testing/screenActions.js';
+import { getSyncedRecords, restartApp } from '../testing/leadScreens.js';
 
 const NEW_LEAD_ROUTE = { name: ROUTES.leadForm };
 
 async function renderFilledForm(options) {
   const device = await renderApp({ route: NEW_LEAD_ROUTE, ...options });
-  await enterText('Name', 'Meera Rao');
-  await enterText('Phone', '098000 00001');
+  await fillField('Name', 'Meera Rao');
+  await fillField('Phone', '098000 00001');
   return device;
 }
 
@@ -77,7 +72,7 @@ describe('a new lead', () => {
 
   test('shows the error of an invalid number', async () => {
     await renderFilledForm();
-    await enterText('Phone', '98000001');
+    await fillField('Phone', '98000001');
 
     await pressButton('Save');
 
@@ -114,7 +109,7 @@ describe('a new lead', () => {
   test('gets the tag that a manager creates in the form', async () => {
     const device = await renderFilledForm();
     await pressButton('Tags');
-    await enterText('Find or create a tag', 'Rooftop');
+    await fillField('Find or create a tag', 'Rooftop');
     await pressButton('Create tag “Rooftop”');
     await pressButton('Done');
 
@@ -150,7 +145,7 @@ describe('an edit', () => {
     const lead = buildLead();
     const device = await renderEditForm(lead);
     await dispatchOnOtherDevice(device, saveLead(lead.id, { notes: 'South-facing roof' }));
-    await enterText('Name', 'Asha V.');
+    await fillField('Name', 'Asha V.');
 
     await pressButton('Save');
 
@@ -171,7 +166,7 @@ describe('an edit', () => {
   test('of a lost lead leaves its open follow-ups scheduled', async () => {
     const lead = buildLead({ status: 'lost' });
     const device = await renderEditForm(lead, { followUp: [buildFollowUp({ leadId: lead.id })] });
-    await enterText('Notes', 'Try again in March');
+    await fillField('Notes', 'Try again in March');
 
     await pressButton('Save');
 

@@ -1,21 +1,7 @@
 import { buildLead } from '@leadlark/domain/testing/recordFactories';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { ROUTES } from '../../../navigation/routeNames.js';
 import { renderApp, renderDevice } from '../../../testing/renderApp.jsx';
-
-/** Also waits for the storage writes and the sync that the press starts. */
-export async function pressControl(role, name) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
-export function pressButton(name) {
-  return pressControl('button', name);
-}
-
-export async function enterText(label, text) {
-  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-}
 
 export function renderLeadDetail({ lead = buildLead(), records, userId } = {}) {
   return renderApp({

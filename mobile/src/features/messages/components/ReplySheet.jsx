@@ -14,7 +14,7 @@ import {
 } from '../../../design-system/components/FormFields.jsx';
 import { IconButton } from '../../../design-system/components/IconButton.jsx';
 import { SubmitErrorBanner } from '../../../forms/SubmitErrorBanner.jsx';
-import { useFormDraft } from '../useFormDraft.js';
+import { useFormDraft } from '../../../forms/useFormDraft.js';
 import { useValidatedForm } from '../../../forms/useValidatedForm.js';
 import { pastTimeField } from '../contactLogging.js';
 import { logReply } from '../messageThunks.js';

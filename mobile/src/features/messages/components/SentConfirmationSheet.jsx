@@ -4,7 +4,6 @@ import { BottomSheet } from '../../../design-system/components/BottomSheet.jsx';
 import { Button } from '../../../design-system/components/Button.jsx';
 import { spacing } from '../../../design-system/tokens/layout.js';
 import { useDispatchWithToast } from '../../../hooks/useDispatchWithToast.js';
-import { LEAD_UNAVAILABLE_MESSAGE } from '../contactLogging.js';
 import { confirmPendingMessage, editPendingMessage } from '../messageThunks.js';
 import { ContactOptions } from './ContactOptions.jsx';
 import { MessageBubble } from './MessageBubble.jsx';
@@ -27,7 +26,6 @@ function SentConfirmation({ contact, onDiscard }) {
   function confirmMessage() {
     return dispatchWithToast(confirmPendingMessage(contact, options), {
       successMessage: 'Message logged',
-      errorMessages: { record_not_found: LEAD_UNAVAILABLE_MESSAGE },
     });
   }
 
