@@ -14,6 +14,7 @@ import {
   selectOverdueFollowUps,
   selectSuggestions,
 } from '../calendarSelectors.js';
+import { useFocusedSelector } from '../useFocusedSelector.js';
 import { AddFollowUpSheet } from './AddFollowUpSheet.jsx';
 import { AgendaRow } from './AgendaRow.jsx';
 
@@ -25,9 +26,9 @@ export function AgendaList({ header, selectedDay, now }) {
   const { actions, sheet } = useFollowUpActions();
   const [expandedSections, setExpandedSections] = useState([]);
   const [isAddSheetVisible, setIsAddSheetVisible] = useState(false);
-  const followUps = useSelector(selectCalendarFollowUps);
-  const overdueFollowUps = useSelector(state => selectOverdueFollowUps(state, now));
-  const suggestions = useSelector(state => selectSuggestions(state, now));
+  const followUps = useFocusedSelector(selectCalendarFollowUps);
+  const overdueFollowUps = useFocusedSelector(state => selectOverdueFollowUps(state, now));
+  const suggestions = useFocusedSelector(state => selectSuggestions(state, now));
   const isLoading = !useSelector(selectHasCompletedFirstSync) && followUps.length === 0;
 
   // A newly selected day must come into view, also when a notification selects it.

@@ -17,6 +17,7 @@ import { formatDayKey } from '../../../formatting/dates.js';
 import { useDispatchWithToast } from '../../../hooks/useDispatchWithToast.js';
 import { selectCalendarFollowUps, selectCalendarView } from '../calendarSelectors.js';
 import { saveCalendarView } from '../calendarThunks.js';
+import { useFocusedSelector } from '../useFocusedSelector.js';
 import { CalendarDay } from './CalendarDay.jsx';
 import { CalendarToolbar } from './CalendarToolbar.jsx';
 import { MonthGrid } from './MonthGrid.jsx';
@@ -41,7 +42,7 @@ function buildDayMarks({ followUps, selectedDay, now }) {
 export function CalendarCard({ selectedDay, now, onSelectDay }) {
   const dispatchWithToast = useDispatchWithToast();
   const view = useSelector(selectCalendarView);
-  const followUps = useSelector(selectCalendarFollowUps);
+  const followUps = useFocusedSelector(selectCalendarFollowUps);
   const dayMarks = useMemo(
     () => buildDayMarks({ followUps, selectedDay, now }),
     [followUps, selectedDay, now],

@@ -7,6 +7,7 @@ import { spacing } from '../../../design-system/tokens/layout.js';
 import { useDispatchWithToast } from '../../../hooks/useDispatchWithToast.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { selectCanManageTeam } from '../../organizations/organizationSelectors.js';
+import { ReminderBanner } from '../../reminders/components/ReminderBanner.jsx';
 import { SyncBanner } from '../../sync-status/components/SyncBanner.jsx';
 import { selectCalendarScope } from '../calendarSelectors.js';
 import { saveCalendarScope } from '../calendarThunks.js';
@@ -41,6 +42,7 @@ export function CalendarScreen() {
   const header = (
     <View style={styles.header}>
       <SyncBanner />
+      <ReminderBanner />
       <CalendarCard selectedDay={selectedDay} now={now} onSelectDay={selectDay} />
     </View>
   );

@@ -2,11 +2,10 @@ import { formatPhoneNumber } from '@leadlark/domain/phoneNumbers';
 import CopyCheck from 'lucide-react-native/icons/copy-check';
 import { shallowEqual, useSelector } from 'react-redux';
 import { EmptyState } from '../../../design-system/components/EmptyState.jsx';
-import { ScreenContainer } from '../../../design-system/components/ScreenContainer.jsx';
-import { ScreenHeader } from '../../../design-system/components/ScreenHeader.jsx';
 import { ScreenScrollView } from '../../../design-system/components/ScreenScrollView.jsx';
 import { useDispatchWithToast } from '../../../hooks/useDispatchWithToast.js';
 import { selectLeadsById } from '../../leads/leadSelectors.js';
+import { ManagerScreen } from '../../organizations/components/ManagerScreen.jsx';
 import { LeadComparison } from '../components/LeadComparison.jsx';
 import { markLeadsDistinct, mergeLeads, unmarkLeadsDistinct } from '../duplicateThunks.js';
 
@@ -43,12 +42,10 @@ export function LeadMergeScreen({ navigation, route }) {
   }
 
   return (
-    <ScreenContainer>
-      <ScreenHeader
-        title="Compare leads"
-        subtitle={areLeadsAvailable && formatPhoneNumber(leads[0].phone)}
-        onBack={navigation.goBack}
-      />
+    <ManagerScreen
+      title="Compare leads"
+      subtitle={areLeadsAvailable && formatPhoneNumber(leads[0].phone)}
+    >
       {areLeadsAvailable ? (
         <LeadComparison leads={leads} onMerge={handleMerge} onKeepBoth={handleKeepBoth} />
       ) : (
@@ -61,6 +58,6 @@ export function LeadMergeScreen({ navigation, route }) {
           />
         </ScreenScrollView>
       )}
-    </ScreenContainer>
+    </ManagerScreen>
   );
 }

@@ -2,7 +2,13 @@ import { AGENT_ID, buildLead, buildMembership } from '@leadlark/domain/testing/r
 import { screen } from '@testing-library/react-native';
 import { ROUTES } from '../../../navigation/routeNames.js';
 import { renderApp } from '../../../testing/renderApp.jsx';
-import { getSyncedRecords, pressControl } from '../../follow-ups/testing/interactions.js';
+import { pressControl } from '../../../testing/screenActions.js';
+import { getSyncedRecords } from '../../follow-ups/testing/getSyncedRecords.js';
+
+// With real timers, the toast's animation updates state outside act().
+beforeEach(() => {
+  jest.useFakeTimers();
+});
 
 async function openComparison(olderFields, newerFields, otherRecords) {
   const leads = [

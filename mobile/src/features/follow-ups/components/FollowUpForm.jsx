@@ -1,21 +1,18 @@
 import { formatPhoneNumber } from '@leadlark/domain/phoneNumbers';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import { v4 as createUuid } from 'uuid';
 import { Button } from '../../../design-system/components/Button.jsx';
 import { Card } from '../../../design-system/components/Card.jsx';
 import { FormContainer } from '../../../design-system/components/FormContainer.jsx';
-import { FormChipGroup, FormTextField } from '../../../design-system/components/FormFields.jsx';
 import { showToast } from '../../../design-system/toast.js';
 import { DiscardChangesSheet } from '../../../forms/DiscardChangesSheet.jsx';
 import { SubmitErrorBanner } from '../../../forms/SubmitErrorBanner.jsx';
 import { useUnsavedForm } from '../../../forms/useUnsavedForm.js';
 import { useValidatedForm } from '../../../forms/useValidatedForm.js';
 import { followUpFormSchema } from '../followUpFormSchema.js';
-import { FOLLOW_UP_TYPE_OPTIONS } from '../followUpOptions.js';
 import { editFollowUp, scheduleFollowUp } from '../followUpThunks.js';
-import { FollowUpTimeField } from './FollowUpTimeField.jsx';
+import { FollowUpFields } from './FollowUpFields.jsx';
 import { LeadSummaryRow } from './LeadSummaryRow.jsx';
 
 /** Edits followUp or, without it, creates a follow-up that starts with initialDueAt. */
@@ -35,7 +32,6 @@ export function FollowUpForm({ lead, followUp, initialDueAt = null, onSaved }) {
     form,
     `followUp/${original?.id ?? lead.id}`,
   );
-  const { field, fieldState } = useController({ control, name: 'dueAt' });
 
   async function saveFollowUp(values) {
     await dispatch(
@@ -60,19 +56,7 @@ export function FollowUpForm({ lead, followUp, initialDueAt = null, onSaved }) {
       <Card padded={false}>
         <LeadSummaryRow lead={lead} description={formatPhoneNumber(lead.phone)} />
       </Card>
-      <FollowUpTimeField
-        value={field.value}
-        onChange={field.onChange}
-        error={fieldState.error?.message}
-      />
-      <FormChipGroup control={control} name="type" label="Type" options={FOLLOW_UP_TYPE_OPTIONS} />
-      <FormTextField
-        control={control}
-        name="note"
-        label="Note"
-        placeholder="What to bring up (optional)"
-        multiline
-      />
+      <FollowUpFields control={control} />
       <DiscardChangesSheet {...discardSheetProps} />
     </FormContainer>
   );

@@ -2,9 +2,14 @@ import { buildFollowUp, buildLead } from '@leadlark/domain/testing/recordFactori
 import { screen } from '@testing-library/react-native';
 import { ROUTES } from '../../../navigation/routeNames.js';
 import { renderApp } from '../../../testing/renderApp.jsx';
-import { pressControl } from '../testing/interactions.js';
+import { pressControl } from '../../../testing/screenActions.js';
 
 const lead = buildLead();
+
+// With real timers, the toast's animation updates state outside act().
+beforeEach(() => {
+  jest.useFakeTimers();
+});
 
 function renderLeadDetail(followUps) {
   return renderApp({

@@ -2,7 +2,8 @@ import { buildFollowUp, buildLead } from '@leadlark/domain/testing/recordFactori
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ROUTES } from '../../../navigation/routeNames.js';
 import { renderApp } from '../../../testing/renderApp.jsx';
-import { getSyncedRecords, pressControl } from '../testing/interactions.js';
+import { pressControl } from '../../../testing/screenActions.js';
+import { getSyncedRecords } from '../testing/getSyncedRecords.js';
 
 const lead = buildLead();
 
