@@ -67,7 +67,7 @@ export function SuggestionCard({ suggestion, now, actions }) {
 }
 
 const styles = StyleSheet.create({
-  lead: { paddingHorizontal: spacing.md, paddingTop: spacing.md, paddingBottom: 0 },
+  lead: { paddingHorizontal: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.xs },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
