@@ -26,5 +26,7 @@ module.exports = api => {
       // The worklets plugin must be last.
       'react-native-worklets/plugin',
     ],
+    // Metro handles import() itself; Jest needs it as require().
+    env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
   };
 };

@@ -22,3 +22,13 @@ console.warn = (message, ...details) => {
     logWarning(message, ...details);
   }
 };
+
+// These library components update from their own timers, which a test cannot wrap in act().
+const SELF_UPDATING_COMPONENTS = ['Animated(View)', 'BottomTabView', 'VirtualizedList'];
+const logError = console.error;
+console.error = (message, ...details) => {
+  const isActWarning = typeof message === 'string' && message.includes('not wrapped in act');
+  if (!isActWarning || !SELF_UPDATING_COMPONENTS.includes(details[0])) {
+    logError(message, ...details);
+  }
+};

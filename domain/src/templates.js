@@ -27,7 +27,7 @@ function normalizePlaceholderName(name) {
 }
 
 /** A title or an initial is no greeting alone, so `Dr. Meera Rao` gives `Dr. Meera`. */
-function getFirstName(name) {
+export function getFirstName(name) {
   const words = name.split(/[\s,]+/);
   const nameIndex = words.findIndex(word => !TITLE_OR_INITIAL_PATTERN.test(word));
   return nameIndex === -1 ? name : words.slice(0, nameIndex + 1).join(' ');

@@ -7,18 +7,18 @@ import { selectOutboxEntries } from '../sync/recordSelectors.js';
 import { selectHistoryVersion } from '../sync/syncSelectors.js';
 import { useThunkResult } from './useThunkResult.js';
 
-const selectRefreshKey = createSelector(
+export const selectHistoryRefreshKey = createSelector(
   [selectHistoryVersion, state => selectOutboxEntries(state)],
   (historyVersion, outboxEntries) => ({ historyVersion, outboxEntries }),
 );
 
 export function useLeadHistory(leadId) {
   const createThunk = useCallback(() => loadLeadHistory(leadId), [leadId]);
-  return useThunkResult(createThunk, useSelector(selectRefreshKey));
+  return useThunkResult(createThunk, useSelector(selectHistoryRefreshKey));
 }
 
 /** start is inclusive and end is exclusive. */
 export function usePeriodHistory({ start, end }) {
   const createThunk = useCallback(() => loadPeriodHistory({ start, end }), [start, end]);
-  return useThunkResult(createThunk, useSelector(selectRefreshKey));
+  return useThunkResult(createThunk, useSelector(selectHistoryRefreshKey));
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { describeDailySummary } from '@leadlark/domain/dailySummary';
 
 const ALERT_TITLES_BY_KIND = {
   lead_assigned: { singular: 'New lead assigned to you', plural: 'leads assigned to you' },
@@ -23,12 +24,10 @@ export function buildAlertMessage({ kind, orgId, organizationName, itemCount, le
 }
 
 export function buildSummaryMessage({ date, todayCount, overdueCount }) {
-  const noun = todayCount === 1 ? 'follow-up' : 'follow-ups';
   return {
     id: randomUUID(),
     kind: 'daily_summary',
-    title: 'Today’s follow-ups',
-    body: `${todayCount} ${noun} today, ${overdueCount} overdue`,
+    ...describeDailySummary({ todayCount, overdueCount }),
     data: { date, todayCount: String(todayCount), overdueCount: String(overdueCount) },
   };
 }

@@ -47,7 +47,7 @@ function SheetList(listProps) {
     <BottomSheetFlatList
       keyboardShouldPersistTaps="handled"
       initialNumToRender={16}
-      contentContainerStyle={{ paddingBottom: bottomPadding }}
+      ListFooterComponent={<View style={{ height: bottomPadding }} />}
       {...listProps}
     />
   );
