@@ -5,6 +5,7 @@ import { DATE_FIELDS } from './constants.js';
 import { detectDateOrder, getCountryDateOrder, hasNumericDate } from './dateText.js';
 import { isMetadataHeader } from './headerNames.js';
 import { listColumnTexts } from './leadTable.js';
+import { createTagSplitter } from './tagCell.js';
 import { buildValueMapping, VALUE_MAPPED_FIELDS } from './valueMappings.js';
 
 /** Bounds the damage when a free-text column is mapped to tags or category by mistake. */
@@ -16,14 +17,6 @@ const EMPTY_MARKER_PATTERN = /^([-–—]+|#?n\/a|na|nan|null)$/i;
 /** True for text that people and exporters write in place of an empty cell. */
 export function isEmptyMarker(text) {
   return EMPTY_MARKER_PATTERN.test(text);
-}
-
-export function splitTagNames(text) {
-  // Google Contacts marks its built-in groups with an asterisk.
-  return text
-    .split(/:::|[,;|]/)
-    .map(name => name.trim())
-    .filter(name => name !== '' && !name.startsWith('* '));
 }
 
 /** Returns the tag or category names to create, and every usable name in lower case. */
@@ -64,6 +57,7 @@ function mapFields(fields, getValue) {
 export function createImportPlan(table, options, context) {
   const { country, members } = context;
   const canCreate = canManageOrganization(context.actor);
+  const splitTagNames = createTagSplitter(context.tagNames);
   const mapping = resolveMapping(table, { country, chosenMapping: options.mapping ?? {} });
   const listTexts = field =>
     listColumnTexts(table.rows, mapping[field]).filter(text => !isEmptyMarker(text));
@@ -93,6 +87,7 @@ export function createImportPlan(table, options, context) {
     dateOrders: mapFields(DATE_FIELDS, field =>
       planDateOrder(listTexts(field), { chosenOrder: options.dateOrders?.[field], country }),
     ),
+    splitTagNames,
     tags: planNames(listTexts('tags').flatMap(splitTagNames), {
       existingNames: context.tagNames,
       schema: tagSchema,

@@ -4,7 +4,7 @@ import { emailField } from '@leadlark/domain/schemas/fields';
 import { countCodePoints, normalizeNumericText } from '@leadlark/domain/text';
 import { getEarlierTimestamp } from '@leadlark/domain/timestamps';
 import { parseDateText } from './dateText.js';
-import { isEmptyMarker, splitTagNames } from './importPlan.js';
+import { isEmptyMarker } from './importPlan.js';
 import { getCellText } from './leadTable.js';
 import { parsePhoneCell } from './phoneCell.js';
 import { createValueKey } from './valueMappings.js';
@@ -30,7 +30,7 @@ function parseEmail(text) {
 }
 
 function parseTags(text, { plan }) {
-  const names = [...new Set(splitTagNames(text))];
+  const names = [...new Set(plan.splitTagNames(text))];
   const value = names
     .filter(name => plan.tags.usableNames.has(name.toLowerCase()))
     .slice(0, MAX_ID_LIST_LENGTH);

@@ -141,6 +141,14 @@ describe('optional fields', () => {
     assert.equal(lead.notes, '');
   });
 
+  test('does not split an existing tag name that contains a comma', async () => {
+    const context = { tagNames: ['Pune, West'] };
+
+    const lead = await readLeadWithColumn('Tags', 'Pune, West, Solar', { context });
+
+    assert.deepEqual(lead.tagNames, ['Pune, West', 'Solar']);
+  });
+
   test('moves a tag that an agent may not create to the notes', async () => {
     const context = { actor: { userId: 'arjun', role: 'agent' }, tagNames: ['solar'] };
 
