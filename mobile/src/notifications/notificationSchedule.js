@@ -7,16 +7,19 @@ import { buildReminder, buildSummary, REMINDER_KIND, SUMMARY_KIND } from './noti
 /** Android allows 50 triggers. One is reserved for the test reminder. */
 const MAX_SCHEDULE_LENGTH = 49;
 
-function hasReminder(followUp, { leadsById }, userId) {
+function isOpenForUser(followUp, userId) {
   return (
     followUp.state === 'scheduled' &&
-    (followUp.ownerId === userId || followUp.scheduledBy === userId) &&
-    leadsById.get(followUp.leadId)?.deleted === false
+    (followUp.ownerId === userId || followUp.scheduledBy === userId)
   );
 }
 
 function findOrganization(input, orgId) {
   return input.organizations.find(organization => organization.id === orgId);
+}
+
+function hasAvailableLead({ orgId, leadId }, input) {
+  return findOrganization(input, orgId).leadsById.get(leadId)?.deleted === false;
 }
 
 function isAwaitingRecords({ data }, input) {
@@ -27,11 +30,11 @@ function isAwaitingRecords({ data }, input) {
   );
 }
 
-function listFollowUpsWithReminders({ organizations, userId }) {
+function listOpenFollowUps({ organizations, userId }) {
   const followUps = [];
   for (const organization of organizations) {
     organization.followUpsById.forEach(followUp => {
-      if (hasReminder(followUp, organization, userId)) {
+      if (isOpenForUser(followUp, userId)) {
         followUps.push(followUp);
       }
     });
@@ -44,11 +47,13 @@ function isDueBefore(first, second) {
 }
 
 /** Keeps a short sorted array, because sorting all follow-ups after each edit is too slow. */
-function listNextFollowUps(followUps, now) {
+function listNextFollowUps(input, followUps, now) {
   const nextFollowUps = [];
   for (const followUp of followUps) {
     const lastFollowUp = nextFollowUps[MAX_SCHEDULE_LENGTH - 1];
-    if (followUp.dueAt > now && (!lastFollowUp || isDueBefore(followUp, lastFollowUp))) {
+    const isCandidate =
+      followUp.dueAt > now && (!lastFollowUp || isDueBefore(followUp, lastFollowUp));
+    if (isCandidate && hasAvailableLead(followUp, input)) {
       const index = nextFollowUps.findIndex(other => isDueBefore(followUp, other));
       nextFollowUps.splice(index === -1 ? nextFollowUps.length : index, 0, followUp);
       nextFollowUps.splice(MAX_SCHEDULE_LENGTH);
@@ -58,7 +63,7 @@ function listNextFollowUps(followUps, now) {
 }
 
 function computeReminders(input, followUps, { now, previousSchedule }) {
-  const reminders = listNextFollowUps(followUps, now).map(followUp => {
+  const reminders = listNextFollowUps(input, followUps, now).map(followUp => {
     const { name, leadsById } = findOrganization(input, followUp.orgId);
     return buildReminder({
       followUp,
@@ -97,7 +102,7 @@ function computeSummaries(input, followUps, { now, previousSchedule, lastSummary
 export function computeSchedule(input, { now, previousSchedule = [], lastSummaryDate = null }) {
   const { remindersEnabled, dailySummaryEnabled } = input.settings;
   const context = { now, previousSchedule, lastSummaryDate };
-  const followUps = listFollowUpsWithReminders(input);
+  const followUps = listOpenFollowUps(input);
   const reminders = remindersEnabled ? computeReminders(input, followUps, context) : [];
   const summaries = dailySummaryEnabled ? computeSummaries(input, followUps, context) : [];
   return [...reminders.slice(0, MAX_SCHEDULE_LENGTH - summaries.length), ...summaries];
@@ -117,5 +122,5 @@ export function isNotificationRelevant(notification, input, now) {
     return true;
   }
   const followUp = organization.followUpsById.get(followUpId);
-  return followUp?.dueAt === dueAt && hasReminder(followUp, organization, input.userId);
+  return followUp?.dueAt === dueAt && isOpenForUser(followUp, input.userId);
 }

@@ -14,7 +14,7 @@ import {
 import { refreshReminders } from '../../notifications/reminderThunks.js';
 import { saveNotificationSettings } from '../../notifications/settingsThunks.js';
 
-function checkNotificationPermission({ permissions, isAndroid }) {
+function checkNotificationPermission({ permissions, isIos }) {
   const check = { title: 'Notifications', icon: Bell };
   if (permissions.canNotify) {
     return { ...check, result: 'passed', statusLabel: 'Allowed' };
@@ -26,9 +26,9 @@ function checkNotificationPermission({ permissions, isAndroid }) {
     explanation: 'Reminders and alerts cannot appear or sound.',
     steps: [
       'Tap the button below and choose Allow.',
-      isAndroid
-        ? 'If your phone’s settings open, turn on notifications, including “Follow-up reminders”.'
-        : 'If Settings opens, tap Notifications and turn on Allow Notifications and Sounds.',
+      isIos
+        ? 'If Settings opens, tap Notifications and turn on Allow Notifications and Sounds.'
+        : 'If your phone’s settings open, turn on notifications, including “Follow-up reminders”.',
     ],
     fix: { label: 'Allow notifications', createThunk: enableNotifications },
   };
@@ -136,7 +136,7 @@ export function listReminderChecks(status) {
   return [
     checkNotificationPermission(status),
     checkSchedule(status),
-    ...(status.isAndroid ? [checkExactAlarms(status), checkBatteryOptimization(status)] : []),
+    ...(status.isIos ? [] : [checkExactAlarms(status), checkBatteryOptimization(status)]),
     ...(status.permissions.hasPowerManagerSettings ? [AUTOSTART_CHECK] : []),
     checkPushRegistration(status),
   ];

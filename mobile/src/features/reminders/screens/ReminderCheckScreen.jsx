@@ -63,9 +63,9 @@ function TestReminderButton() {
 }
 
 export function ReminderCheckScreen({ navigation }) {
-  const isAndroid = Platform.OS === 'android';
+  const isIos = Platform.OS === 'ios';
   const checks = listReminderChecks({
-    isAndroid,
+    isIos,
     permissions: useSelector(selectPermissions),
     settings: useSelector(selectNotificationSettings),
     hasSchedulingFailed: useSelector(selectHasSchedulingFailed),
@@ -80,7 +80,7 @@ export function ReminderCheckScreen({ navigation }) {
         <ResultBanner failedCount={checks.filter(check => check.result === 'failed').length} />
         <SettingsGroup
           title="On this phone"
-          footer={`Silent mode and ${isAndroid ? 'Do Not Disturb' : 'Focus'} also mute reminders.`}
+          footer={`Silent mode and ${isIos ? 'Focus' : 'Do Not Disturb'} also mute reminders.`}
         >
           {checks.map(check => (
             <ReminderCheckRow key={check.title} check={check} />

@@ -2,7 +2,10 @@ import { OWNER_ID } from '@leadlark/domain/testing/recordFactories';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { ROUTES } from '../../../navigation/routeNames.js';
-import { createNotificationServer } from '../../../notifications/testing/notificationDevice.js';
+import {
+  createNotificationServer,
+  installFakeClock,
+} from '../../../notifications/testing/notificationDevice.js';
 import { createTestDevice } from '../../../testing/createTestDevice.js';
 import { renderDevice } from '../../../testing/renderApp.jsx';
 
@@ -25,9 +28,7 @@ async function pressControl(role, name) {
   await act(async () => fireEvent.press(control));
 }
 
-afterEach(() => {
-  jest.restoreAllMocks();
-});
+installFakeClock();
 
 describe('the Calendar banner', () => {
   test('is absent while reminders can arrive', async () => {
