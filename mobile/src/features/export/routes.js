@@ -1,1 +1,4 @@
-export const EXPORT_ROUTES = [];
+import { ROUTES } from '../../navigation/routeNames.js';
+import { ExportScreen } from './screens/ExportScreen.jsx';
+
+export const EXPORT_ROUTES = [{ name: ROUTES.export, component: ExportScreen }];

@@ -1,1 +1,4 @@
-export const REPORT_ROUTES = [];
+import { ROUTES } from '../../navigation/routeNames.js';
+import { ReportScreen } from './screens/ReportScreen.jsx';
+
+export const REPORT_ROUTES = [{ name: ROUTES.reports, component: ReportScreen }];

@@ -1,3 +1,41 @@
-export function DashboardScreen() {
-  return null;
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import { useState } from 'react';
+import { Button } from '../../../design-system/components/Button.jsx';
+import { ScreenContainer } from '../../../design-system/components/ScreenContainer.jsx';
+import { ScreenHeader } from '../../../design-system/components/ScreenHeader.jsx';
+import { useNow } from '../../../hooks/useNow.js';
+import { ROUTES } from '../../../navigation/routeNames.js';
+import { DEFAULT_PERIOD_TYPE } from '../../reports/periodText.js';
+import { useFocusedSelector } from '../../reports/useFocusedSelector.js';
+import { usePeriod } from '../../reports/usePeriod.js';
+import { DashboardContent } from '../components/DashboardContent.jsx';
+import { EmptyDashboard } from '../components/EmptyDashboard.jsx';
+import { selectDashboard } from '../dashboardSelectors.js';
+
+export function DashboardScreen({ navigation }) {
+  const now = useNow();
+  const [periodType, setPeriodType] = useState(DEFAULT_PERIOD_TYPE);
+  const period = usePeriod(periodType, now);
+  const dashboard = useFocusedSelector(state => selectDashboard(state, { period, now }));
+
+  const reportsButton = (
+    <Button
+      label="Reports"
+      icon={ChartColumn}
+      variant="tinted"
+      size="small"
+      onPress={() => navigation.navigate(ROUTES.reports, { periodType })}
+    />
+  );
+
+  return (
+    <ScreenContainer>
+      <ScreenHeader title="Dashboard" actions={reportsButton} />
+      {dashboard.pipeline.leadCount === 0 ? (
+        <EmptyDashboard now={now} />
+      ) : (
+        <DashboardContent dashboard={dashboard} now={now} onChangePeriodType={setPeriodType} />
+      )}
+    </ScreenContainer>
+  );
 }

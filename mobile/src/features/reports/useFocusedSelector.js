@@ -1,0 +1,19 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { useSelector } from 'react-redux';
+
+/**
+ * Like useSelector, but keeps its last result while the screen is hidden, so that an edit on another
+ * screen does not recompute the figures of every lead.
+ */
+export function useFocusedSelector(selector) {
+  const isFocused = useIsFocused();
+  const lastResultRef = useRef(undefined);
+  const result = useSelector(state =>
+    isFocused || lastResultRef.current === undefined ? selector(state) : lastResultRef.current,
+  );
+  useEffect(() => {
+    lastResultRef.current = result;
+  });
+  return result;
+}

@@ -1,0 +1,13 @@
+import { useCallback } from 'react';
+import { selectHistoryRefreshKey } from '../../hooks/useHistory.js';
+import { useThunkResult } from '../../hooks/useThunkResult.js';
+import { loadPeriodHistory } from '../../sync/historyThunks.js';
+import { useFocusedSelector } from './useFocusedSelector.js';
+
+/** Returns `{ activities, error, reload }`. activities is newest first, and null until it has loaded. */
+export function usePeriodActivities(period) {
+  const createThunk = useCallback(() => loadPeriodHistory(period), [period]);
+  const refreshKey = useFocusedSelector(selectHistoryRefreshKey);
+  const { data, error, reload } = useThunkResult(createThunk, refreshKey);
+  return { activities: data?.activities ?? null, error, reload };
+}
