@@ -5,17 +5,25 @@ import { ImportFileError } from './importFileError.js';
 import { assertUncompressedSize, listZipEntries } from './zipArchive.js';
 
 const MAX_UNCOMPRESSED_BYTES = 80 * 1024 * 1024;
+/** The 1904 date system starts 1,462 days after the 1900 system. */
+const DATE_SYSTEM_OFFSET_MS = 1462 * 86_400_000;
+
+/** read-excel-file recognizes Excel's date1904="1", but not LibreOffice's date1904="true". */
+async function getDateCorrection(workbookEntry) {
+  const workbookXml = await workbookEntry.readContent();
+  return workbookXml.includes('date1904="true"') ? DATE_SYSTEM_OFFSET_MS : 0;
+}
 
 /** A date cell has no time zone. read-excel-file puts its wall time in the Date's UTC fields. */
-function formatDateCell(date) {
+function formatDateCell(date, correctionMs) {
   // The cell is a fraction of a day, so 10:00 can arrive as 09:59:59.999.
-  const roundedDate = new Date(Math.round(date.getTime() / 1000) * 1000);
+  const roundedDate = new Date(Math.round(date.getTime() / 1000) * 1000 + correctionMs);
   return (roundedDate.toJSON() ?? '').slice(0, 19).replace('T00:00:00', '').replace('T', ' ');
 }
 
-function convertCell(cell) {
+function convertCell(cell, dateCorrectionMs) {
   if (cell instanceof Date) {
-    return formatDateCell(cell);
+    return formatDateCell(cell, dateCorrectionMs);
   }
   return typeof cell === 'number' ? cell : String(cell ?? '');
 }
@@ -23,7 +31,8 @@ function convertCell(cell) {
 /** Returns `[{ name, rows }]`. Each cell is a string or a number. */
 export async function readWorkbook(buffer) {
   const entries = await listZipEntries(buffer);
-  if (!entries.some(entry => entry.path === 'xl/workbook.xml')) {
+  const workbookEntry = entries.find(entry => entry.path === 'xl/workbook.xml');
+  if (!workbookEntry) {
     throw new ImportFileError('file_format_unsupported', 'ZIP archive is not an XLSX workbook');
   }
   assertUncompressedSize(entries, MAX_UNCOMPRESSED_BYTES);
@@ -31,8 +40,9 @@ export async function readWorkbook(buffer) {
   const sheets = await readExcelFile(buffer).catch(error => {
     throw new ImportFileError('file_unreadable', `XLSX workbook is damaged: ${error.message}`);
   });
+  const dateCorrectionMs = await getDateCorrection(workbookEntry);
   return sheets.map(({ sheet, data }) => ({
     name: sheet,
-    rows: data.map(cells => cells.map(convertCell)),
+    rows: data.map(cells => cells.map(cell => convertCell(cell, dateCorrectionMs))),
   }));
 }

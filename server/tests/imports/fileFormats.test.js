@@ -270,3 +270,15 @@ describe('rejected files', () => {
     });
   }
 });
+
+test('reads a date cell in the 1904 date system', async () => {
+  const createdCell = { t: 'n', v: 44_663.5, z: 'yyyy-mm-dd hh:mm' };
+  const rows = [
+    ['Name', 'Phone', 'Created'],
+    ['Asha', '9800000001', createdCell],
+  ];
+
+  const [lead] = await readLeads(buildWorkbook({ Leads: rows }, 'xlsx', { date1904: true }));
+
+  assert.equal(lead.createdAt, '2026-04-13T06:30:00.000Z');
+});

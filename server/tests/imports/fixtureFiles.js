@@ -6,8 +6,8 @@ export function buildTextFile(...lines) {
 }
 
 /** `rowsBySheetName` maps each sheet's name to its rows of cell values. */
-export function buildWorkbook(rowsBySheetName, bookType = 'xlsx') {
-  const workbook = utils.book_new();
+export function buildWorkbook(rowsBySheetName, bookType = 'xlsx', workbookProperties = {}) {
+  const workbook = { ...utils.book_new(), Workbook: { WBProps: workbookProperties } };
   for (const [sheetName, rows] of Object.entries(rowsBySheetName)) {
     utils.book_append_sheet(workbook, utils.aoa_to_sheet(rows), sheetName);
   }
