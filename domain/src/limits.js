@@ -22,3 +22,6 @@ export const MAX_PAGE_SIZE = 2000;
 
 export const TRASH_RETENTION_DAYS = 30;
 export const LATE_ITEM_WINDOW_DAYS = 30;
+
+export const MAX_UPLOAD_MEGABYTES = 10;
+export const MAX_UPLOAD_BYTES = MAX_UPLOAD_MEGABYTES * 1024 * 1024;

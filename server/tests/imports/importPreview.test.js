@@ -55,6 +55,19 @@ test('keeps a file name in another script', async () => {
   assert.equal(body.fileName, 'ग्राहक.csv');
 });
 
+for (const [sentName, expectedName] of [
+  ['Ren%C3%A9e%20leads.csv', 'Renée leads.csv'],
+  ['50% off.csv', '50% off.csv'],
+]) {
+  test(`reads the file name ${sentName} as ${expectedName}`, async () => {
+    const { body } = await server
+      .request('POST', '/imports/preview', team.owner)
+      .attach('file', buildLeadFile(1), sentName);
+
+    assert.equal(body.fileName, expectedName);
+  });
+}
+
 test('previews the stored file with a changed mapping', async () => {
   const upload = await uploadFile(server, team.owner, {
     file: buildTextFile('Name,Phone,Firm', 'Asha,9800000001,Rao & Sons'),
