@@ -7,6 +7,7 @@ import {
   MANAGER_ID,
 } from '@leadlark/domain/testing/recordFactories';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { navigationRef } from '../../../navigation/navigationRef.js';
 import { renderApp } from '../../../testing/renderApp.jsx';
 import { fillField, pressButton, pressControl } from '../../../testing/screenActions.js';
 import { getSyncedRecords } from '../../follow-ups/testing/getSyncedRecords.js';
@@ -155,4 +156,16 @@ test('keeps the selection when the change cannot be stored', async () => {
   await pressControl('radio', 'Low');
 
   expect(screen.getByRole('heading', { name: '2 selected' })).toBeOnTheScreen();
+});
+
+test('opens Export with the selected leads', async () => {
+  await renderSelection();
+  await pressControl('checkbox', 'Bo Lin');
+
+  await chooseMenuAction('Export');
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'Export',
+    params: { leadIds: [LEADS[0].id] },
+  });
 });
