@@ -53,9 +53,9 @@ export function detectDateOrder(texts) {
  * A date cell arrives as its number of days since 1900 when it has lost its format, and when
  * SheetJS wrote it with a custom format, which read-excel-file does not recognize.
  */
-function expandExcelSerial(text) {
+function expandExcelSerial(text, epochOffsetMs) {
   const seconds = Math.round((Number(text.replace(',', '.')) * MILLISECONDS_PER_DAY) / 1000);
-  return new Date(EXCEL_EPOCH_MS + seconds * 1000)
+  return new Date(EXCEL_EPOCH_MS + epochOffsetMs + seconds * 1000)
     .toISOString()
     .slice(0, 19)
     .replace('T00:00:00', '');
@@ -105,8 +105,10 @@ export function convertWallTime(date, timeFields, timeZone) {
 }
 
 /** Returns an ISO time, or null when the text is not a date. defaultHour applies without a time. */
-export function parseDateText(text, { dateOrder, timeZone, defaultHour = 0 }) {
-  const dateTimeText = EXCEL_SERIAL_PATTERN.test(text) ? expandExcelSerial(text) : text;
+export function parseDateText(text, { dateOrder, timeZone, defaultHour = 0, epochOffsetMs = 0 }) {
+  const dateTimeText = EXCEL_SERIAL_PATTERN.test(text)
+    ? expandExcelSerial(text, epochOffsetMs)
+    : text;
   const timeMatch = TIME_PATTERN.exec(dateTimeText);
   const time = timeMatch?.groups ?? { hour: defaultHour };
   const date = parseCalendarDate(dateTimeText.slice(0, timeMatch?.index), dateOrder);

@@ -72,6 +72,7 @@ export function createImportPlan(table, options, context) {
 
   return {
     headers: table.headers,
+    epochOffsetMs: table.epochOffsetMs,
     mapping,
     ignoredColumns,
     noteColumns,

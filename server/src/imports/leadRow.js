@@ -56,6 +56,7 @@ function parseDate(text, { plan, field }, defaultHour) {
   const settings = {
     dateOrder: plan.dateOrders[field].order,
     timeZone: plan.timeZone,
+    epochOffsetMs: plan.epochOffsetMs,
     defaultHour,
   };
   return parseDateText(normalizeNumericText(text), settings);

@@ -62,6 +62,7 @@ async function readWorkbookTable(buffer, { country, sheetName }) {
   const sheets = await readWorkbook(buffer);
   const tables = sheets.map(sheet => ({
     sheetName: sheet.name,
+    epochOffsetMs: sheet.epochOffsetMs,
     ...createTable(numberRows(sheet.rows), country),
   }));
   const hasLeads = ({ rows }) =>

@@ -6,13 +6,7 @@ import { assertUncompressedSize, listZipEntries } from './zipArchive.js';
 
 const MAX_UNCOMPRESSED_BYTES = 80 * 1024 * 1024;
 /** The 1904 date system starts 1,462 days after the 1900 system. */
-const DATE_SYSTEM_OFFSET_MS = 1462 * 86_400_000;
-
-/** read-excel-file recognizes Excel's date1904="1", but not LibreOffice's date1904="true". */
-async function getDateCorrection(workbookEntry) {
-  const workbookXml = await workbookEntry.readContent();
-  return workbookXml.includes('date1904="true"') ? DATE_SYSTEM_OFFSET_MS : 0;
-}
+const EPOCH_1904_OFFSET_MS = 1462 * 86_400_000;
 
 /** A date cell has no time zone. read-excel-file puts its wall time in the Date's UTC fields. */
 function formatDateCell(date, correctionMs) {
@@ -28,7 +22,7 @@ function convertCell(cell, dateCorrectionMs) {
   return typeof cell === 'number' ? cell : String(cell ?? '');
 }
 
-/** Returns `[{ name, rows }]`. Each cell is a string or a number. */
+/** Returns `[{ name, epochOffsetMs, rows }]`. Each cell is a string or a number. */
 export async function readWorkbook(buffer) {
   const entries = await listZipEntries(buffer);
   const workbookEntry = entries.find(entry => entry.path === 'xl/workbook.xml');
@@ -40,9 +34,12 @@ export async function readWorkbook(buffer) {
   const sheets = await readExcelFile(buffer).catch(error => {
     throw new ImportFileError('file_unreadable', `XLSX workbook is damaged: ${error.message}`);
   });
-  const dateCorrectionMs = await getDateCorrection(workbookEntry);
+  const date1904 = /date1904="(1|true)"/.exec(await workbookEntry.readContent())?.[1];
+  // read-excel-file applies Excel's date1904="1", but not LibreOffice's date1904="true".
+  const dateCorrectionMs = date1904 === 'true' ? EPOCH_1904_OFFSET_MS : 0;
   return sheets.map(({ sheet, data }) => ({
     name: sheet,
+    epochOffsetMs: date1904 ? EPOCH_1904_OFFSET_MS : 0,
     rows: data.map(cells => cells.map(cell => convertCell(cell, dateCorrectionMs))),
   }));
 }

@@ -271,14 +271,16 @@ describe('rejected files', () => {
   }
 });
 
-test('reads a date cell in the 1904 date system', async () => {
-  const createdCell = { t: 'n', v: 44_663.5, z: 'yyyy-mm-dd hh:mm' };
-  const rows = [
-    ['Name', 'Phone', 'Created'],
-    ['Asha', '9800000001', createdCell],
-  ];
+for (const numberFormat of ['m/d/yy h:mm', 'yyyy-mm-dd hh:mm']) {
+  test(`reads a date cell with format ${numberFormat} in the 1904 date system`, async () => {
+    const createdCell = { t: 'n', v: 44_663.5, z: numberFormat };
+    const rows = [
+      ['Name', 'Phone', 'Created'],
+      ['Asha', '9800000001', createdCell],
+    ];
 
-  const [lead] = await readLeads(buildWorkbook({ Leads: rows }, 'xlsx', { date1904: true }));
+    const [lead] = await readLeads(buildWorkbook({ Leads: rows }, 'xlsx', { date1904: true }));
 
-  assert.equal(lead.createdAt, '2026-04-13T06:30:00.000Z');
-});
+    assert.equal(lead.createdAt, '2026-04-13T06:30:00.000Z');
+  });
+}
