@@ -23,6 +23,7 @@ export const ROUTES = {
   reports: 'Reports', // periodType?
   export: 'Export', // leadIds?
   leadImport: 'LeadImport',
+  importResult: 'ImportResult', // importId
   chatImport: 'ChatImport', // leadId
   websiteForm: 'WebsiteForm',
 
