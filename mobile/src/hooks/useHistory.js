@@ -1,8 +1,7 @@
-// Both hooks return useThunkResult's value. Its data is `{ messages, activities }`, newest first.
 import { createSelector } from '@reduxjs/toolkit';
 import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
-import { loadLeadHistory, loadPeriodHistory } from '../sync/historyThunks.js';
+import { loadLeadHistory } from '../sync/historyThunks.js';
 import { selectOutboxEntries } from '../sync/recordSelectors.js';
 import { selectHistoryVersion } from '../sync/syncSelectors.js';
 import { useThunkResult } from './useThunkResult.js';
@@ -12,13 +11,8 @@ export const selectHistoryRefreshKey = createSelector(
   (historyVersion, outboxEntries) => ({ historyVersion, outboxEntries }),
 );
 
+/** Returns useThunkResult's value. Its data is `{ messages, activities }`, newest first. */
 export function useLeadHistory(leadId) {
   const createThunk = useCallback(() => loadLeadHistory(leadId), [leadId]);
-  return useThunkResult(createThunk, useSelector(selectHistoryRefreshKey));
-}
-
-/** start is inclusive and end is exclusive. */
-export function usePeriodHistory({ start, end }) {
-  const createThunk = useCallback(() => loadPeriodHistory({ start, end }), [start, end]);
   return useThunkResult(createThunk, useSelector(selectHistoryRefreshKey));
 }

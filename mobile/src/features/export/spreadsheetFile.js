@@ -61,7 +61,7 @@ function createWorksheet(xlsx, { columns, rows }, convertCell) {
  * holds only the first sheet, and xlsx starts it with a byte order mark.
  */
 export async function createSpreadsheetFile({ baseName, fileFormat, sheets }) {
-  const { default: xlsx } = await import('xlsx/dist/xlsx.mini.min.js');
+  const { xlsx } = await import('./xlsxLibrary.js');
   const { mimeType, convertCell, writeOptions } = FILE_FORMATS[fileFormat];
   const workbook = xlsx.utils.book_new();
   for (const sheet of sheets) {
