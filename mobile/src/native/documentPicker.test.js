@@ -1,11 +1,15 @@
-import { pick } from '@react-native-documents/picker';
+import { keepLocalCopy, pick } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import { documentPicker } from './documentPicker.js';
 
 jest.mock('@react-native-documents/picker', () => {
   // The library requires its native module on import.
   require('react-native').NativeModules.RNDocumentPicker = {};
-  return { ...jest.requireActual('@react-native-documents/picker'), pick: jest.fn() };
+  return {
+    ...jest.requireActual('@react-native-documents/picker'),
+    keepLocalCopy: jest.fn(),
+    pick: jest.fn(),
+  };
 });
 
 const PICKED_FILE = { uri: 'content://files/1', name: 'leads.csv', type: 'text/csv', size: 120 };
@@ -41,6 +45,19 @@ test('uses defaults when the provider omits the name and type', async () => {
     name: 'import',
     type: 'application/octet-stream',
   });
+});
+
+test('moves a file that is read later to the caches directory on iOS only', async () => {
+  pick.mockResolvedValue([PICKED_FILE]);
+  keepLocalCopy.mockImplementation(async ({ files: [{ fileName }], destination }) => [
+    { status: 'success', localUri: `file:///${destination}/${fileName}` },
+  ]);
+
+  const file = await documentPicker.pickFile({ isReadLater: true });
+
+  expect(file.formDataPart.uri).toBe(
+    Platform.select({ android: 'content://files/1', ios: 'file:///cachesDirectory/leads.csv' }),
+  );
 });
 
 test('returns null when the user cancels', async () => {

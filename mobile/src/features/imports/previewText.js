@@ -20,20 +20,24 @@ function describeNewNames(names, singular, plural) {
   const hiddenCount = names.length - MAX_LISTED_NAME_COUNT;
   const nameList = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
   const suffix = hiddenCount > 0 ? ` and ${hiddenCount} more` : '';
-  return `Creates ${formatCount(names.length, singular, plural)}: ${nameList}${suffix}.`;
+  return {
+    label: `Creates ${formatCount(names.length, singular, plural)}`,
+    description: nameList + suffix,
+  };
 }
 
-/** Returns a sentence for each effect of the import that the row counts do not show. */
+function describeUnreadCells(unreadCountsByField) {
+  const description = Object.entries(unreadCountsByField)
+    .map(([field, count]) => `${IMPORT_FIELD_LABELS[field]} in ${formatCount(count, 'row')}`)
+    .join(', ');
+  return { label: 'Unrecognized text goes into notes', description };
+}
+
+/** Returns `{ label, description }` for each effect of the import that the row counts do not show. */
 export function listPreviewNotices({ newTagNames, newCategoryNames, unreadCountsByField }) {
-  const notices = Object.entries(unreadCountsByField).map(
-    ([field, count]) =>
-      `${IMPORT_FIELD_LABELS[field]} isn't recognized in ${formatCount(count, 'row')}, so the text goes into the notes.`,
-  );
-  if (newCategoryNames.length > 0) {
-    notices.push(describeNewNames(newCategoryNames, 'category', 'categories'));
-  }
-  if (newTagNames.length > 0) {
-    notices.push(describeNewNames(newTagNames, 'tag', 'tags'));
-  }
-  return notices;
+  return [
+    Object.keys(unreadCountsByField).length > 0 && describeUnreadCells(unreadCountsByField),
+    newCategoryNames.length > 0 && describeNewNames(newCategoryNames, 'category', 'categories'),
+    newTagNames.length > 0 && describeNewNames(newTagNames, 'tag', 'tags'),
+  ].filter(Boolean);
 }

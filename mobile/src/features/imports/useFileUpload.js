@@ -16,9 +16,9 @@ export function useFileUpload() {
 
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
-  async function pickFile() {
+  async function pickFile(pickerOptions) {
     try {
-      return await documentPicker.pickFile();
+      return await documentPicker.pickFile(pickerOptions);
     } catch {
       setError({ code: 'file_picker_failed' });
       return null;

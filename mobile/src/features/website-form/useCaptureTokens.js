@@ -34,7 +34,7 @@ export function useCaptureTokens() {
 
   function createToken() {
     const addToken = (tokens, createdToken) => [createdToken, ...tokens];
-    return writeToken(createCaptureToken(), addToken, 'Form created');
+    return writeToken(createCaptureToken(), addToken);
   }
 
   function changeAssignees(id, assigneeIds) {

@@ -40,7 +40,7 @@ export function ImportActions({ leadImport, onChange }) {
             <SettingsRow
               icon={Share2}
               label="Share failed rows"
-              description="A file with each reason, to fix and import again"
+              description="A file to fix and import again"
               disabled={!isOnline || isSharing}
               onPress={shareRows}
             />

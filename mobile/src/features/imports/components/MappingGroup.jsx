@@ -46,8 +46,7 @@ export function MappingGroup({ title, footer, entries, options, initialRowCount,
       <ChoiceSheet
         visible={editedEntry !== null}
         onClose={() => setEditedEntry(null)}
-        title="Import as"
-        subtitle={editedEntry?.label}
+        title={`Import “${editedEntry?.label}” as`}
         options={options}
         value={editedEntry?.value}
         onChange={value => editedEntry && onChange(editedEntry.key, value)}

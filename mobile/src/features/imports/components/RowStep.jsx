@@ -7,17 +7,15 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Avatar } from '../../../design-system/components/Avatar.jsx';
-import { Banner } from '../../../design-system/components/Banner.jsx';
 import { SettingsGroup } from '../../../design-system/components/SettingsGroup.jsx';
 import { SettingsRow } from '../../../design-system/components/SettingsRow.jsx';
 import { formatDate } from '../../../formatting/dates.js';
-import { formatInteger } from '../../../formatting/text.js';
+import { formatCount, formatInteger } from '../../../formatting/text.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { LeadStatusBadge } from '../../leads/components/LeadStatusBadge.jsx';
 import { selectCurrency } from '../../organizations/organizationSelectors.js';
 import { countImportedSamePhoneRows } from '../importOptions.js';
 import { listPreviewNotices } from '../previewText.js';
-import { CountRow } from './CountRow.jsx';
 import { RowErrorSheet } from './RowErrorSheet.jsx';
 import { SamePhoneSheet } from './SamePhoneSheet.jsx';
 
@@ -59,38 +57,45 @@ export function RowStep({ preview, decision, onChangeDecision }) {
   return (
     <>
       <SettingsGroup>
-        <CountRow icon={UserPlus} tone="green" label="New leads" count={preview.newCount} />
+        <SettingsRow
+          icon={UserPlus}
+          tone="green"
+          label={formatCount(preview.newCount, 'new lead')}
+        />
         {preview.samePhoneCount > 0 && (
-          <CountRow
+          <SettingsRow
             icon={Copy}
             tone="amber"
-            label="Possible duplicates"
+            label={formatCount(preview.samePhoneCount, 'possible duplicate')}
             description={`Same number, different name. ${decisionText}`}
-            count={preview.samePhoneCount}
             onPress={() => setOpenSheet('samePhone')}
           />
         )}
         {preview.sameLeadCount > 0 && (
-          <CountRow
+          <SettingsRow
             icon={UserCheck}
             tone="slate"
-            label="Exact duplicates"
+            label={formatCount(preview.sameLeadCount, 'exact duplicate')}
             description="Same name and number. Always skipped."
-            count={preview.sameLeadCount}
           />
         )}
         {preview.errorCount > 0 && (
-          <CountRow
+          <SettingsRow
             icon={CircleAlert}
             tone="red"
-            label="Can't be imported"
+            label={`${formatCount(preview.errorCount, 'row')} can't be imported`}
             description="See which rows, and why."
-            count={preview.errorCount}
             onPress={() => setOpenSheet('errors')}
           />
         )}
       </SettingsGroup>
-      {notices.length > 0 && <Banner message={notices.join('\n')} />}
+      {notices.length > 0 && (
+        <SettingsGroup title="Good to know">
+          {notices.map(notice => (
+            <SettingsRow key={notice.label} {...notice} />
+          ))}
+        </SettingsGroup>
+      )}
       {sampleRows.length > 0 && (
         <SettingsGroup title="How the first leads will look">
           {sampleRows.map(row => (

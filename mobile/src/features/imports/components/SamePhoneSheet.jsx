@@ -1,9 +1,11 @@
 import { formatPhoneNumber } from '@leadlark/domain/phoneNumbers';
+import { StyleSheet } from 'react-native';
 import { ListBottomSheet } from '../../../design-system/components/BottomSheet.jsx';
 import { Button } from '../../../design-system/components/Button.jsx';
 import { OptionRow } from '../../../design-system/components/OptionRow.jsx';
 import { SegmentedControl } from '../../../design-system/components/SegmentedControl.jsx';
 import { toggleValue } from '../../../design-system/selection.js';
+import { spacing } from '../../../design-system/tokens/layout.js';
 import { isSamePhoneRowImported } from '../importOptions.js';
 import { describeDuplicate } from '../previewText.js';
 
@@ -45,6 +47,7 @@ export function SamePhoneSheet({ preview, decision, onChange, visible, onClose }
       toolbar={
         <SegmentedControl
           label="All possible duplicates"
+          style={styles.actions}
           options={ACTION_OPTIONS}
           value={samePhoneExceptions.length === 0 ? samePhoneAction : null}
           onChange={action => onChange({ samePhoneAction: action, samePhoneExceptions: [] })}
@@ -59,3 +62,7 @@ export function SamePhoneSheet({ preview, decision, onChange, visible, onClose }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { marginTop: spacing.sm },
+});

@@ -29,7 +29,7 @@ function ChatImportSteps({ lead, onDone }) {
   }
 
   async function chooseFile() {
-    const file = await upload.pickFile();
+    const file = await upload.pickFile({ isReadLater: true });
     if (file) {
       await loadPreview(file);
     }
