@@ -55,3 +55,19 @@ test('the dashboard counts a conversion made offline', async ({ api, openDevice 
 
   await expect(page.getByRole('button', { name: 'Conversion rate, 50.0%' })).toBeVisible();
 });
+
+test('the organization pill switches the organization', async ({ api, openDevice }) => {
+  const owner = await api.createOwner();
+  const device = await openDevice({ user: owner });
+  const { page } = device;
+  await api.createOrganization(owner, { name: 'Verma Realty' });
+  await device.restartApp();
+  await openDashboard(page);
+
+  await getButton(page, 'Acme Solar, switch organization').click();
+  await page.getByRole('radio', { name: 'Verma Realty' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Leads', exact: true })).toBeVisible();
+  await openDashboard(page);
+  await expect(getButton(page, 'Verma Realty, switch organization')).toBeVisible();
+});

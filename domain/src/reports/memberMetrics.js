@@ -36,7 +36,8 @@ function listDistinctLeads(createdLeads, childRecords, leadsById) {
 /**
  * Returns `[{ member, handledLeads, convertedLeads, doneFollowUps, overdueFollowUps }]`, ranked by
  * conversions, then follow-ups done, then leads handled. An inactive member without figures is
- * omitted. The second parameter is a result of summarizeConversion.
+ * omitted. The second parameter is a result of summarizeConversion, and activities must be those of
+ * its period.
  */
 export function rankMembers(
   { members, leadsById, followUps, overdueFollowUps, activities },
@@ -50,9 +51,7 @@ export function rankMembers(
     followUp => followUp.completedBy,
   );
   const activitiesByUserId = groupRecords(
-    activities.filter(
-      activity => isHandlingActivity(activity) && isInInterval(activity.at, period),
-    ),
+    activities.filter(isHandlingActivity),
     activity => activity.userId,
   );
 
