@@ -1,3 +1,4 @@
+import { createRequire } from 'node:module';
 import js from '@eslint/js';
 import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 import jest from 'eslint-plugin-jest';
@@ -8,6 +9,11 @@ import globals from 'globals';
 const TEST_FILES = ['**/*.test.{js,jsx}', '**/tests/**', '**/testing/**', 'reliability/**'];
 const APP_FILES = ['mobile/index.js', 'mobile/src/**/*.{js,jsx}'];
 const HERMES_FILES = [...APP_FILES, 'domain/src/**/*.js'];
+
+// Only `npm run benchmark` installs these.
+const BENCHMARK_PACKAGE_PATTERNS = Object.keys(
+  createRequire(import.meta.url)('./benchmarks/package.json').dependencies,
+).map(name => `^${name}($|/)`);
 
 // React Native's globals. DOM and Node globals are absent, so no-undef reports them, along with
 // Buffer, crypto, structuredClone, Temporal, TextDecoder and the incomplete URL implementation.
@@ -161,6 +167,11 @@ export default [
     files: ['dev/**/*.{js,jsx}'],
     ignores: TEST_FILES,
     rules: { 'no-restricted-syntax': ['error', SQL_SYNTAX] },
+  },
+  {
+    name: 'benchmarks',
+    files: ['benchmarks/**/*.js'],
+    rules: { 'import-x/no-unresolved': ['error', { ignore: BENCHMARK_PACKAGE_PATTERNS }] },
   },
   {
     name: 'database access',

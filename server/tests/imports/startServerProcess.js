@@ -11,6 +11,7 @@ export async function startServerProcess(databaseUrl) {
   const [url] = await once(child, 'message');
 
   return {
+    url,
     pid: child.pid,
 
     request(method, path, { accessToken = '', orgId = '' } = {}) {
