@@ -9,7 +9,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { isFollowUpOverdue } from './followUps.js';
-import { compareTimestamps } from './timestampOrder.js';
+import { compareTimestamps } from './timestamps.js';
 
 const DAY_KEY_PATTERN = /^2[01]\d\d-\d\d-\d\d$/;
 

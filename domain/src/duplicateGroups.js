@@ -1,4 +1,5 @@
-import { compareTimestamps } from './timestampOrder.js';
+import { groupRecords } from './grouping.js';
+import { compareTimestamps } from './timestamps.js';
 
 /** Either lead's mark is enough, because a concurrent edit can overwrite the other one. */
 function areLeadsDistinct(first, second) {
@@ -7,18 +8,6 @@ function areLeadsDistinct(first, second) {
 
 function findDuplicateOf(lead, leads) {
   return leads.find(otherLead => otherLead !== lead && !areLeadsDistinct(lead, otherLead));
-}
-
-function groupLeadsByPhone(leads) {
-  const leadsByPhone = new Map();
-  for (const lead of leads) {
-    if (leadsByPhone.has(lead.phone)) {
-      leadsByPhone.get(lead.phone).push(lead);
-    } else {
-      leadsByPhone.set(lead.phone, [lead]);
-    }
-  }
-  return Array.from(leadsByPhone.values());
 }
 
 function listUnresolvedLeads(leads) {
@@ -43,7 +32,7 @@ function buildGroup(leads) {
  * two leads to compare.
  */
 export function findDuplicateGroups(leads) {
-  return groupLeadsByPhone(leads)
+  return Array.from(groupRecords(leads, lead => lead.phone).values())
     .filter(samePhoneLeads => samePhoneLeads.length > 1)
     .map(listUnresolvedLeads)
     .filter(unresolvedLeads => unresolvedLeads.length > 1)

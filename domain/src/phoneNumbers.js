@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { normalizeNumericText } from './text.js';
 
 /** WhatsApp still shows the mobile prefix 1 that Mexico retired in 2019. */
@@ -23,4 +23,9 @@ export function normalizePhoneNumber(text, defaultCountry) {
 /** Formats an E.164 number for display: `+91 98000 00001`. */
 export function formatPhoneNumber(phone) {
   return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+}
+
+/** Whether normalizePhoneNumber accepts country as defaultCountry. */
+export function isKnownCountry(country) {
+  return isSupportedCountry(country);
 }

@@ -1,8 +1,7 @@
 import { subHours } from 'date-fns/subHours';
 import { LEAD_PRIORITIES } from './constants.js';
 import { getFollowUpState, getMorningAfterDays, getTimeInOneHour } from './followUps.js';
-import { compareTimestamps } from './timestampOrder.js';
-import { getElapsedDays } from './timestamps.js';
+import { compareTimestamps, getElapsedDays } from './timestamps.js';
 
 export const DISMISSAL_DAYS = 3;
 

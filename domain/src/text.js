@@ -18,6 +18,11 @@ export function normalizeNumericText(text) {
     .replace(/\s/g, ' ');
 }
 
+/** Keeps U+200C and U+200D, which Indic names and emoji need. */
+export function removeDirectionMarks(text) {
+  return text.replace(/[\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g, '');
+}
+
 /** Removes NUL and replaces unpaired surrogates, which PostgreSQL and URL encoding refuse. */
 export function sanitizeText(text) {
   return text

@@ -16,3 +16,11 @@ export function getEarlierTimestamp(first, second) {
 export function getElapsedDays(start, end) {
   return (Date.parse(end) - Date.parse(start)) / MILLISECONDS_PER_DAY;
 }
+
+/** A comparator for Array.prototype.sort that puts the earlier timestamp first. */
+export function compareTimestamps(first, second) {
+  if (first === second) {
+    return 0;
+  }
+  return first < second ? -1 : 1;
+}

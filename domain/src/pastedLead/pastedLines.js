@@ -1,7 +1,5 @@
-import { normalizeNumericText } from '../text.js';
+import { normalizeNumericText, removeDirectionMarks } from '../text.js';
 
-/** U+200C and U+200D are not listed, because Indic names and emoji need them. */
-const DIRECTION_MARKS = /[\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
 /** Copying several messages prefixes each: `[13/04, 10:15 am] Asha: ` or `13/04/26, 10:15 - Asha: `. */
 const CHAT_PREFIX =
   /^(?:\[[\d\s,:./apm-]{8,30}\]|\d[\d/.]{5,9},\s[\d\s:.apm]{4,14}\s-)\s([^:]+):\s*/i;
@@ -25,8 +23,7 @@ function parseLine(text) {
  * name. A line without a label has an empty label, and its text as the value.
  */
 export function splitPastedText(pastedText) {
-  const cleanText = pastedText
-    .replace(DIRECTION_MARKS, '')
+  const cleanText = removeDirectionMarks(pastedText)
     .replace(/\p{Nd}|\p{Zs}/gu, character => normalizeNumericText(character))
     .replace(LABEL_LINE, '$1: ');
   const rawLines = cleanText.split(/\r\n|[\r\n]/).map(line => line.trim());

@@ -1,5 +1,5 @@
 import { getFollowUpState } from '../followUps.js';
-import { listGroupsBySize } from './grouping.js';
+import { listGroupsBySize } from '../grouping.js';
 import { isInInterval } from './periods.js';
 import { calculatePercentage } from './statistics.js';
 

@@ -1,7 +1,7 @@
 // Each metric keeps the leads that it counts, so that a screen can list them.
 import { LEAD_SOURCES } from '../constants.js';
+import { listGroupsBySize } from '../grouping.js';
 import { getElapsedDays } from '../timestamps.js';
-import { listGroupsBySize } from './grouping.js';
 import { isInInterval, splitPeriod } from './periods.js';
 import { calculateMedian, calculatePercentage } from './statistics.js';
 

@@ -1,4 +1,4 @@
-import { groupRecords } from './grouping.js';
+import { groupRecords } from '../grouping.js';
 import { isInInterval } from './periods.js';
 
 /**

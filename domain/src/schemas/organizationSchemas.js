@@ -1,6 +1,6 @@
-import { isSupportedCountry } from 'libphonenumber-js/max';
 import { object, string } from 'yup';
 import { MAX_ORGANIZATION_NAME_LENGTH, MIN_ORGANIZATION_NAME_LENGTH } from '../limits.js';
+import { isKnownCountry } from '../phoneNumbers.js';
 import { buildTextField } from './fields.js';
 
 const NAME_MESSAGE = `Enter a name of at least ${MIN_ORGANIZATION_NAME_LENGTH} characters.`;
@@ -22,7 +22,7 @@ export const organizationSchema = object({
     name: 'country',
     message: 'Choose a country.',
     skipAbsent: true,
-    test: value => isSupportedCountry(value),
+    test: isKnownCountry,
   }),
   currency: string().matches(/^[A-Z]{3}$/, 'Choose a currency.'),
   timeZone: string().matches(/^[\w/+-]{1,64}$/, 'Choose a time zone.'),

@@ -4,6 +4,10 @@ import { getCellText, listColumnTexts } from './leadTable.js';
 import { isPhoneCell } from './phoneCell.js';
 
 const CONTENT_SAMPLE_ROW_COUNT = 50;
+// Each list is in descending order of preference. Ids and account numbers can look like phone
+// numbers, and cities and products like names, so the content alone does not identify a column.
+const PHONE_HEADER_HINTS = [/phone|mob|whatsapp|contact/i, /^(?!.*(\b|_)id\b)/i];
+const NAME_HEADER_HINTS = [/(your|full)[ _]name/i, /name/i, /^$/];
 
 /** Returns the indexes of the columns whose header names the field: filled ones first, by rank. */
 export function listMatchingColumns({ headers, rows }, field) {
@@ -18,29 +22,37 @@ export function listMatchingColumns({ headers, rows }, field) {
     .map(column => column.index);
 }
 
-/** Returns the first unmapped column in which most texts pass isMatch(text, header), or null. */
-function findColumnByContent({ headers, rows }, mapping, isMatch) {
-  const columnIndex = headers.findIndex((header, index) => {
-    const texts = listColumnTexts(rows.slice(0, CONTENT_SAMPLE_ROW_COUNT), index);
-    const matchCount = texts.filter(text => isMatch(text, header)).length;
-    return !Object.values(mapping).includes(index) && matchCount > texts.length / 2;
+/** Returns an unmapped column whose header has a hint and whose texts mostly pass isMatch, or null. */
+function findColumnByContent({ headers, rows }, mapping, { headerHints = [/^/], isMatch }) {
+  const sampleRows = rows.slice(0, CONTENT_SAMPLE_ROW_COUNT);
+  const candidateIndexes = [...headers.keys()].filter(index => {
+    const texts = listColumnTexts(sampleRows, index);
+    return (
+      !Object.values(mapping).includes(index) && texts.filter(isMatch).length > texts.length / 2
+    );
   });
-  return columnIndex === -1 ? null : columnIndex;
+  const [columnIndex = null] = headerHints.flatMap(hint =>
+    candidateIndexes.filter(index => hint.test(headers[index])),
+  );
+  return columnIndex;
 }
 
 function detectMapping(table, country) {
   const mapping = Object.fromEntries(
     IMPORT_FIELDS.map(field => [field, listMatchingColumns(table, field)[0] ?? null]),
   );
-  mapping.phone ??= findColumnByContent(table, mapping, text => isPhoneCell(text, country));
-  mapping.email ??= findColumnByContent(table, mapping, text => /^[^\s@]+@[^\s@]+$/.test(text));
+  mapping.phone ??= findColumnByContent(table, mapping, {
+    headerHints: PHONE_HEADER_HINTS,
+    isMatch: text => isPhoneCell(text, country),
+  });
+  mapping.email ??= findColumnByContent(table, mapping, {
+    isMatch: text => /^[^\s@]+@[^\s@]+$/.test(text),
+  });
   if (mapping.firstName === null) {
-    // Cities and products look like names too, so a header must suggest a name or be absent.
-    mapping.name ??= findColumnByContent(
-      table,
-      mapping,
-      (text, header) => /^$|name/i.test(header) && /^\p{L}\D+$/u.test(text),
-    );
+    mapping.name ??= findColumnByContent(table, mapping, {
+      headerHints: NAME_HEADER_HINTS,
+      isMatch: text => /^\p{L}\D+$/u.test(text),
+    });
   }
   return mapping;
 }

@@ -1,11 +1,11 @@
 import { TZDate } from '@date-fns/tz/date';
+import { millisecondsInDay } from 'date-fns/constants';
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 
 const MONTH_FIRST_COUNTRIES = ['US', 'CA', 'PH', 'PR', 'GU', 'VI', 'AS', 'MP', 'FM', 'MH'];
 const MIN_YEAR = 1970;
 const MAX_YEAR = 2099;
-const MILLISECONDS_PER_DAY = 86_400_000;
 const EXCEL_EPOCH_MS = Date.UTC(1899, 11, 30);
 
 // Separators are replaced by spaces before these formats are tried.
@@ -26,6 +26,8 @@ const UNAMBIGUOUS_FORMATS = [
 const NUMERIC_DATE_PATTERN = /(?<!\d)(\d{1,2})[-/.] ?(\d{1,2})[-/.] ?\d{2}/;
 const EXCEL_SERIAL_PATTERN = /^\d{5}([.,]\d+)?$/;
 const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/i;
+// JavaScript's Date.prototype.toString ends with "GMT+0530 (India Standard Time)".
+const ZONE_NAME_PATTERN = /(?<=GMT[+-]\d{4}) \(.*\)$/;
 const TIME_PATTERN =
   /(?:T|\s(?:at\s)?)(?<hour>\d{1,2})(?=:|\s?[ap]\.?m)(?::(?<minute>[0-5]\d))?(?::(?<second>[0-5]\d)(?:[.,]\d+)?)?\s?(?:(?<meridiem>[ap])\.?m\.?)?\s?(?<utc>Z|UTC|GMT)?(?<offset>[+-]\d{1,2}:?\d\d|[+-]\d{1,2})?$/i;
 
@@ -54,7 +56,7 @@ export function detectDateOrder(texts) {
  * SheetJS wrote it with a custom format, which read-excel-file does not recognize.
  */
 function expandExcelSerial(text, epochOffsetMs) {
-  const seconds = Math.round((Number(text.replace(',', '.')) * MILLISECONDS_PER_DAY) / 1000);
+  const seconds = Math.round((Number(text.replace(',', '.')) * millisecondsInDay) / 1000);
   return new Date(EXCEL_EPOCH_MS + epochOffsetMs + seconds * 1000)
     .toISOString()
     .slice(0, 19)
@@ -66,7 +68,7 @@ function parseCalendarDate(text, dateOrder) {
     .replace(WEEKDAY_PATTERN, '')
     .replace(/(?<=\d)(st|nd|rd|th)\b/i, '')
     .replace(/\bsept\b/i, 'Sep')
-    .replace(/[\s,./-]+/g, ' ')
+    .replace(/[\s,./'’-]+/g, ' ')
     .trim();
   const formats = hasNumericDate(text) ? ORDERED_FORMATS[dateOrder] : UNAMBIGUOUS_FORMATS;
   for (const format of formats) {
@@ -108,7 +110,7 @@ export function convertWallTime(date, timeFields, timeZone) {
 export function parseDateText(text, { dateOrder, timeZone, defaultHour = 0, epochOffsetMs = 0 }) {
   const dateTimeText = EXCEL_SERIAL_PATTERN.test(text)
     ? expandExcelSerial(text, epochOffsetMs)
-    : text;
+    : text.replace(ZONE_NAME_PATTERN, '');
   const timeMatch = TIME_PATTERN.exec(dateTimeText);
   const time = timeMatch?.groups ?? { hour: defaultHour };
   const date = parseCalendarDate(dateTimeText.slice(0, timeMatch?.index), dateOrder);

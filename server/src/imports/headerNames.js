@@ -18,13 +18,14 @@ const HEADER_KEYS = {
     'client',
     'lead',
     'नाम',
+    'नाव',
     'nombre',
     'nome',
     'nom',
   ],
   firstName: ['firstname', 'givenname', 'forename'],
   middleName: ['middlename', 'additionalname'],
-  lastName: ['lastname', 'familyname', 'surname'],
+  lastName: ['lastname', 'familyname', 'surname', 'apellido'],
   countryCode: ['countrycode', 'phonecountrycode', 'dialcode', 'isdcode'],
   email: ['email', 'emailaddress', 'emailid', 'email1value', 'mailid', 'mail', 'workemail'],
   source: ['source', 'leadsource', 'enquirysource', 'channel'],
@@ -32,7 +33,15 @@ const HEADER_KEYS = {
   tags: ['tags', 'tag', 'labels', 'groupmembership'],
   priority: ['priority', 'leadpriority', 'rating'],
   status: ['status', 'leadstatus', 'stage', 'leadstage'],
-  assignee: ['assignee', 'assignedto', 'leadowner', 'owner', 'salesperson', 'agent'],
+  assignee: [
+    'assignee',
+    'assignedto',
+    'leadowner',
+    'contactowner',
+    'owner',
+    'salesperson',
+    'agent',
+  ],
   value: ['value', 'estimatedvalue', 'dealvalue', 'leadvalue', 'amount', 'budget'],
   createdAt: [
     'created',
@@ -60,6 +69,7 @@ const PHONE_HEADER_PATTERNS = [
   /^(whatsapp|मोबाइल|फोन|telefono|telefone|telefon|celular)(no|number|नंबर)?$/,
   /^contact(no|number)?1?$/,
   /^(alt|alternate|work|business|home|other)?(mobile|phone|contact)(no|number)?\d?(value)?$/,
+  /^(alt|alternate)(no|number)$/,
 ];
 
 export const IMPORT_FIELDS = ['phone', ...Object.keys(HEADER_KEYS)];

@@ -6,10 +6,13 @@ import { getEarlierTimestamp } from '@leadlark/domain/timestamps';
 import { parseDateText } from './dateText.js';
 import { isEmptyMarker } from './importPlan.js';
 import { getCellText } from './leadTable.js';
-import { parsePhoneCell } from './phoneCell.js';
+import { parseRowName } from './rowName.js';
+import { parseRowPhone } from './rowPhone.js';
 import { createValueKey } from './valueMappings.js';
 
 const DEFAULT_FOLLOW_UP_HOUR = 10;
+// The only notation that parseAmount finds ambiguous, as in 98.000.
+const THOUSANDS_POINT_PATTERN = /^(\D*[1-9]\d{0,2})\.(?=\d{3}\D*$)/;
 
 // The preview and the failed-rows file show these, so they are written in the user's words.
 const ROW_ERROR_MESSAGES = {
@@ -49,7 +52,8 @@ function parseValue(text, { plan, cell }) {
   if (typeof cell === 'number') {
     return { value: parseAmount(cell.toFixed(2)) };
   }
-  return { value: parseAmount(plan.hasDecimalComma ? text.replace(/\.(?=\d{3})/g, '') : text) };
+  const amountText = plan.hasDecimalComma ? text.replace(THOUSANDS_POINT_PATTERN, '$1') : text;
+  return { value: parseAmount(amountText) };
 }
 
 function parseDate(text, { plan, field }, defaultHour) {
@@ -62,13 +66,13 @@ function parseDate(text, { plan, field }, defaultHour) {
   return parseDateText(normalizeNumericText(text), settings);
 }
 
-function parsePastDate(text, source) {
-  const value = parseDate(text, source, 0);
-  return { value: value !== null && value <= source.plan.now ? value : null };
+function parsePastDate(text, column) {
+  const value = parseDate(text, column, 0);
+  return { value: value !== null && value <= column.plan.now ? value : null };
 }
 
-function parseDueDate(text, source) {
-  return { value: parseDate(text, source, DEFAULT_FOLLOW_UP_HOUR) };
+function parseDueDate(text, column) {
+  return { value: parseDate(text, column, DEFAULT_FOLLOW_UP_HOUR) };
 }
 
 /** Each parser returns `{ value, remainingText? }`, with a null value for unreadable text. */
@@ -115,38 +119,12 @@ function parseOptionalFields(row, plan) {
   return result;
 }
 
-function parseName(row, { mapping }) {
-  const [name, firstName, middleName, lastName] = [
-    'name',
-    'firstName',
-    'middleName',
-    'lastName',
-  ].map(field => getCellText(row, mapping[field]));
-  // Beside a "Surname" column, "Name" holds either the full name or only the first name.
-  const givenName = name || firstName;
-  const missingParts = [middleName, lastName].filter(part => !` ${name} `.includes(` ${part} `));
-  return [givenName, ...missingParts].join(' ').replace(/\s+/g, ' ').trim();
-}
-
-function parsePhone(row, plan) {
-  const columnIndex = [plan.mapping.phone, ...plan.alternatePhoneColumns].find(
-    index => getCellText(row, index) !== '',
-  );
-  const text = getCellText(row, columnIndex);
-  const callingCode = /^\+?(\d{1,3})$/.exec(getCellText(row, plan.mapping.countryCode))?.[1];
-  const needsCallingCode = callingCode !== undefined && text !== '' && !text.includes('+');
-  return {
-    columnIndex,
-    ...parsePhoneCell(needsCallingCode ? `+${callingCode}${text}` : text, plan.country),
-  };
-}
-
 function buildNotes(row, plan, { phoneResult, noteLines }) {
   return [
     getCellText(row, plan.mapping.notes),
     formatNoteLine(plan, phoneResult.columnIndex, phoneResult.remainingText),
     ...noteLines,
-    ...plan.noteColumns
+    ...[plan.mapping.phone, ...plan.noteColumns]
       .filter(index => index !== phoneResult.columnIndex)
       .map(index => formatNoteLine(plan, index, getCellText(row, index))),
   ]
@@ -173,8 +151,8 @@ function findErrorCode(row, plan, { name, notes, phoneResult }) {
 /** Returns `{ rowNumber, lead, unreadFields }` or `{ rowNumber, error: { code, message } }`. */
 export function convertRow(row, plan) {
   const { rowNumber } = row;
-  const name = parseName(row, plan);
-  const phoneResult = parsePhone(row, plan);
+  const name = parseRowName(row, plan);
+  const phoneResult = parseRowPhone(row, plan);
   const { values, noteLines, unreadFields } = parseOptionalFields(row, plan);
   const notes = buildNotes(row, plan, { phoneResult, noteLines });
 

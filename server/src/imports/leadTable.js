@@ -38,7 +38,18 @@ function findHeaderIndex(rows, country) {
     return recognizedIndex;
   }
   const firstDataIndex = firstRows.findIndex(row => hasPhoneCell(row, country));
-  return firstDataIndex === -1 ? 0 : firstDataIndex - 1;
+  if (firstDataIndex === -1) {
+    return 0;
+  }
+  const hasHeader =
+    firstDataIndex > 0 && isHeaderOf(rows[firstDataIndex - 1], rows[firstDataIndex], country);
+  return hasHeader ? firstDataIndex - 1 : -1;
+}
+
+/** Unlike a title or a lead with an invalid number, a header has a label above the phone number. */
+function isHeaderOf(row, dataRow, country) {
+  const phoneIndex = dataRow.cells.findIndex(cell => isPhoneCell(cell, country));
+  return /\p{L}/u.test(getCellText(row, phoneIndex)) || countRecognizedFields(row.cells) > 0;
 }
 
 function hasPhoneCell(row, country) {

@@ -1,3 +1,6 @@
+import { groupRecords } from '@leadlark/domain/grouping';
+import { compareTimestamps } from '@leadlark/domain/timestamps';
+
 const MINUTE_MS = 60_000;
 const MIN_DISTINCTIVE_BODY_LENGTH = 20;
 
@@ -15,15 +18,10 @@ function getTolerances(body) {
 
 /** Returns a Map from direction and body to those messages, oldest first. */
 function groupByContent(messages) {
-  const groups = new Map();
-  for (const message of messages.toSorted((first, second) => first.at.localeCompare(second.at))) {
-    const key = `${message.direction}:${message.body.replace(/[\s\p{Cf}]+/gu, '')}`;
-    if (!groups.has(key)) {
-      groups.set(key, []);
-    }
-    groups.get(key).push(message);
-  }
-  return groups;
+  return groupRecords(
+    messages.toSorted((first, second) => compareTimestamps(first.at, second.at)),
+    message => `${message.direction}:${message.body.replace(/[\s\p{Cf}]+/gu, '')}`,
+  );
 }
 
 /** Pairs the two sorted lists one to one within toleranceMs, and returns the unpaired messages. */

@@ -1,7 +1,8 @@
 import { normalizePhoneNumber } from '@leadlark/domain/phoneNumbers';
 
 const SCIENTIFIC_NOTATION_PATTERN = /^(\d)(?:[.,](\d+))?E\+?(\d+)$/i;
-const NUMBER_SEPARATOR_PATTERN = /:::|[,;/&|\n]|\bor\b|(?<=\d{10})\s+(?=\+?\d{10})/i;
+const NUMBER_SEPARATOR_PATTERN =
+  /:::|[,;/&|\n]|\bor\b|(?<=\d)\s+(?=\+)|(?<=\d{5} ?\d{5})[\s-]+(?=\d{5} ?\d{5})/i;
 // Facebook writes "p:", vCard 4 "tel:", and tools that treat the number as a float add ".0".
 const DECORATION_PATTERN = /^(p|tel):|(?<=^\+?\d{7,})[.,]0+$/gi;
 

@@ -5,6 +5,9 @@ import { ImportFileError } from './importFileError.js';
 
 export const VCARD_HEADERS = ['Name', 'Phone', 'Email', 'Company', 'Job title', 'Address', 'Notes'];
 
+// Concatenated files can have a byte order mark, or no line break, between two cards.
+const CARD_BOUNDARY_PATTERN = /(?<=^|END:VCARD)\uFEFF?(?=BEGIN:VCARD)/im;
+
 export function isVCardText(text) {
   return /^\s*BEGIN:VCARD/i.test(text);
 }
@@ -99,6 +102,6 @@ function parseCard(cardText, index) {
 export function parseVCards(text) {
   return text
     .trim()
-    .split(/^(?=BEGIN:VCARD)/im)
+    .split(CARD_BOUNDARY_PATTERN)
     .map((cardText, index) => convertCard(parseCard(cardText, index)));
 }

@@ -1,6 +1,6 @@
 import { MAX_TEXT_LENGTH } from '@leadlark/domain/limits';
 import { timestampField } from '@leadlark/domain/schemas/fields';
-import { sanitizeText } from '@leadlark/domain/text';
+import { removeDirectionMarks, sanitizeText } from '@leadlark/domain/text';
 import { parseString } from 'whatsapp-chat-parser';
 import { convertWallTime, detectDateOrder, getCountryDateOrder } from './dateText.js';
 import { ImportFileError } from './importFileError.js';
@@ -12,7 +12,6 @@ const MAX_MESSAGE_COUNT = 10_000;
 
 const LINE_DATE_PATTERN =
   /(?<=^[\u200E\u200F]*\[?)\d{1,4}[-/.] ?\d{1,2}[-/.] ?\d{1,4}(?=[,.]?\s\D{0,6}\d{1,2}[:.]\d\d)/gm;
-const DIRECTION_MARK_PATTERN = /[\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
 const BODY_PART_PATTERN = new RegExp(`.{1,${MAX_TEXT_LENGTH}}`, 'gsu');
 const EDITED_SUFFIX_PATTERN = /<This message was edited>$/;
 const ANDROID_PLACEHOLDER_PATTERN =
@@ -58,7 +57,7 @@ function detectChatDateOrder(text) {
 }
 
 function cleanChatText(text) {
-  return sanitizeText(text).replace(DIRECTION_MARK_PATTERN, '').trim();
+  return removeDirectionMarks(sanitizeText(text)).trim();
 }
 
 /** Returns the text that a person wrote, or '' for a notice or a media placeholder. */

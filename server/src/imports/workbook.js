@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 // The universal build sizes its buffers from the ZIP central directory, which is the part that
 // assertUncompressedSize checks. The Node build trusts the local headers instead.
 import readExcelFile from 'read-excel-file/universal';
@@ -6,7 +7,7 @@ import { assertUncompressedSize, listZipEntries } from './zipArchive.js';
 
 const MAX_UNCOMPRESSED_BYTES = 80 * 1024 * 1024;
 /** The 1904 date system starts 1,462 days after the 1900 system. */
-const EPOCH_1904_OFFSET_MS = 1462 * 86_400_000;
+const EPOCH_1904_OFFSET_MS = 1462 * millisecondsInDay;
 
 /** A date cell has no time zone. read-excel-file puts its wall time in the Date's UTC fields. */
 function formatDateCell(date, correctionMs) {

@@ -1,3 +1,4 @@
+import { groupRecords } from '@leadlark/domain/grouping';
 import { addDays } from 'date-fns/addDays';
 import { buildAlertMessage } from '../push/pushMessages.js';
 import {
@@ -8,18 +9,6 @@ import {
 import { sendPush } from './pushService.js';
 
 const ALERT_TTL_DAYS = 7;
-
-function groupAlerts(alerts) {
-  const groupByKey = new Map();
-  for (const alert of alerts) {
-    const { userId, kind } = alert;
-    const key = `${userId}:${kind}`;
-    const group = groupByKey.get(key) ?? { userId, kind, alerts: [] };
-    group.alerts.push(alert);
-    groupByKey.set(key, group);
-  }
-  return groupByKey.values();
-}
 
 /** A bulk action counts in full in its first request, and as 0 in the following ones. */
 async function claimItemCount({ client, orgId }, { userId, kind, alerts }) {
@@ -75,7 +64,8 @@ async function sendAlertGroup(dependencies, write, { userId, kind, alerts }) {
  * leadId may be null if bulk is present. The leads must already be saved in write.
  */
 export async function sendAlerts(dependencies, write, alerts) {
-  for (const group of groupAlerts(alerts)) {
-    await sendAlertGroup(dependencies, write, group);
+  for (const group of groupRecords(alerts, alert => `${alert.userId}:${alert.kind}`).values()) {
+    const [{ userId, kind }] = group;
+    await sendAlertGroup(dependencies, write, { userId, kind, alerts: group });
   }
 }

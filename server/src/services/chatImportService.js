@@ -1,3 +1,4 @@
+import { groupRecords } from '@leadlark/domain/grouping';
 import { canViewLead } from '@leadlark/domain/permissions';
 import { getEarlierTimestamp } from '@leadlark/domain/timestamps';
 import { addMinutes } from 'date-fns/addMinutes';
@@ -34,11 +35,8 @@ async function readChat({ pool, parseFile }, actor, { leadId, content, options }
 }
 
 function listSenders(messages) {
-  const countsByName = new Map();
-  for (const { sender } of messages) {
-    countsByName.set(sender, (countsByName.get(sender) ?? 0) + 1);
-  }
-  return Array.from(countsByName, ([name, messageCount]) => ({ name, messageCount }));
+  const messagesBySender = groupRecords(messages, message => message.sender);
+  return Array.from(messagesBySender, ([name, group]) => ({ name, messageCount: group.length }));
 }
 
 /** Returns the messages between the user and the lead, without a group's other participants. */

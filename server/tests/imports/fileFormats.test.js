@@ -36,6 +36,7 @@ describe('variants of one file', () => {
     ),
     'a title, empty rows and "  MOBILE NO. "': `April leads\n\n${HEADER.replace('Phone', '  MOBILE NO. ')}\n,,,\n${ROW}\n\n`,
     'a letterhead with a phone number': `Acme Solar,9800000099\n${CLEAN_TEXT}`,
+    'a trailing end-of-file marker': `${CLEAN_TEXT}\x1A`,
     'a repeated header': `${CLEAN_TEXT}${HEADER}`,
     'a month name': CLEAN_TEXT.replace('13/04/2026', '13-Apr-26'),
     'XLSX with numeric and date cells': buildWorkbook({ Leads: SHEET }),
@@ -121,6 +122,19 @@ describe('text files', () => {
     assert.equal(lead.name, 'Rao, "Meera"');
   });
 
+  for (const [firstLine, expectedCode] of [
+    ['Asha,98000', 'phone_invalid'],
+    ['April leads', 'phone_missing'],
+  ]) {
+    test(`does not read the first line "${firstLine}" as a header`, async () => {
+      const { rows } = await previewFile(
+        buildTextFile(firstLine, 'Meera,9800000002', 'Dev,9800000003'),
+      );
+
+      assert.deepEqual([rows[0].error.code, rows[1].lead.name], [expectedCode, 'Meera']);
+    });
+  }
+
   test('keeps the first row of a file without a header', async () => {
     const leads = await readLeads(buildTextFile('9800000001,Asha', '9800000002,Meera'));
 
@@ -195,6 +209,24 @@ describe('vCard files', () => {
       error: { code: 'phone_missing', message: 'The phone number is missing.' },
     });
   });
+
+  for (const [description, separator] of [
+    ['no line break', ''],
+    ['a byte order mark', '\n\uFEFF'],
+  ]) {
+    test(`separates two cards with ${description} between them`, async () => {
+      const cards = ['FN:Asha\nTEL:9800000001', 'FN:Meera\nTEL:9800000002'].map(
+        properties => `BEGIN:VCARD\nVERSION:3.0\n${properties}\nEND:VCARD`,
+      );
+
+      const leads = await readLeads(Buffer.from(cards.join(separator)));
+
+      assert.deepEqual(
+        leads.map(lead => lead.name),
+        ['Asha', 'Meera'],
+      );
+    });
+  }
 
   test('reads a version 3 card, preferring its mobile number', async () => {
     const file = buildTextFile(

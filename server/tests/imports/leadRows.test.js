@@ -23,6 +23,9 @@ describe('phone numbers', () => {
     '9,800,000,001',
     '9800000001 / 9800000002',
     '9800000001 9800000002',
+    '9800000001-9800000002',
+    '98000 00001 98000 00002',
+    '+91 98000 00001 +91 98000 00002',
   ];
 
   for (const text of SPELLINGS) {
@@ -60,11 +63,46 @@ describe('phone numbers', () => {
     assert.equal(leads[1].phone, '+919800000002');
   });
 
-  test('applies a country code column', async () => {
-    const [lead] = await readLeads(buildTextFile('Name,Country code,Phone', 'Asha,1,9175550100'));
+  test('uses another phone column when the mapped one is invalid, and keeps its text', async () => {
+    const [lead] = await readLeads(
+      buildTextFile('Name,Mobile,Alternate Phone', 'Asha,121,9800000002'),
+    );
 
-    assert.equal(lead.phone, '+19175550100');
+    assert.deepEqual([lead.phone, lead.notes], ['+919800000002', 'Mobile: 121']);
   });
+
+  test('recognizes the header "Alternate Number"', async () => {
+    const [lead] = await readLeads(
+      buildTextFile('Name,Mobile,Alternate Number', 'Asha,NA,9800000002'),
+    );
+
+    assert.equal(lead.phone, '+919800000002');
+  });
+
+  for (const headers of ['Consumer number,Your mobile number', 'Lead ID,Handy']) {
+    test(`maps the phone to the second of the columns ${headers}`, async () => {
+      const [lead] = await readLeads(
+        buildTextFile(`Name,${headers}`, 'Asha,9700000077,9800000001'),
+      );
+
+      assert.equal(lead.phone, '+919800000001');
+    });
+  }
+
+  for (const [cells, expectedPhone] of [
+    ['1,9175550100', '+19175550100'],
+    ['0044,7400123456', '+447400123456'],
+    ['44.0,7400123456', '+447400123456'],
+    ['GB,7400123456', '+447400123456'],
+    ['44,447400123456', '+447400123456'],
+    ['91,9198000001', '+919198000001'],
+  ]) {
+    test(`combines the Country code and Phone cells ${cells}`, async () => {
+      const [lead] = await readLeads(buildTextFile('Name,Country code,Phone', `Asha,${cells}`));
+
+      assert.equal(lead.phone, expectedPhone);
+    });
+  }
 });
 
 describe('names', () => {
@@ -74,7 +112,27 @@ describe('names', () => {
     assert.equal(mapping.name, null);
   });
 
-  for (const row of ['Asha,Verma', 'Asha Verma,Verma']) {
+  test("prefers a form's name question to a Company name column", async () => {
+    const [lead] = await readLeads(
+      buildTextFile('Company name,What is your name?,Phone', 'Rao Textiles,Asha,9800000001'),
+    );
+
+    assert.equal(lead.name, 'Asha');
+  });
+
+  test('keeps the surname Na', async () => {
+    const lead = await readLeadWithColumn('Surname', 'Na');
+
+    assert.equal(lead.name, 'Asha Na');
+  });
+
+  for (const row of [
+    'Asha,Verma',
+    'Asha Verma,Verma',
+    'Asha Verma,VERMA',
+    'Asha Verma,NULL',
+    'Asha Verma,-',
+  ]) {
     test(`joins the Name and Surname cells ${row}`, async () => {
       const [lead] = await readLeads(buildTextFile('Name,Surname,Phone', `${row},9800000001`));
 
@@ -133,6 +191,14 @@ describe('optional fields', () => {
     );
 
     assert.equal(leads[0].value, '98000.00');
+  });
+
+  test('does not read 1250.505 as thousands when the column has a decimal comma', async () => {
+    const leads = await readLeads(
+      buildTextFile('Name;Phone;Value', 'Asha;9800000001;1250.505', 'Meera;9800000002;12,50'),
+    );
+
+    assert.equal(leads[0].value, null);
   });
 
   test('treats N/A as an empty cell', async () => {

@@ -1,7 +1,7 @@
 import { LEAD_STATUSES } from '@leadlark/domain/constants';
 import { isLeadOpen } from '@leadlark/domain/leadStatus';
 import { groupByOwner } from '@leadlark/domain/reports/followUpMetrics';
-import { groupRecords } from '@leadlark/domain/reports/grouping';
+import { groupRecords } from '@leadlark/domain/grouping';
 import { summarizeConversion } from '@leadlark/domain/reports/leadMetrics';
 import { getPreviousPeriod } from '@leadlark/domain/reports/periods';
 import { createSelector } from '@reduxjs/toolkit';

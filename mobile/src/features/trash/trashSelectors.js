@@ -1,7 +1,6 @@
 import { TRASH_RETENTION_DAYS } from '@leadlark/domain/limits';
 import { canDeleteLead } from '@leadlark/domain/permissions';
-import { compareTimestamps } from '@leadlark/domain/timestampOrder';
-import { getElapsedDays } from '@leadlark/domain/timestamps';
+import { compareTimestamps, getElapsedDays } from '@leadlark/domain/timestamps';
 import { isLeadRestorable } from '@leadlark/domain/trash';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectCurrentMember } from '../../sync/recordSelectors.js';

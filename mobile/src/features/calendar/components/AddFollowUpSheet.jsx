@@ -1,5 +1,5 @@
 import { getMorningAfterDays } from '@leadlark/domain/followUps';
-import { compareTimestamps } from '@leadlark/domain/timestampOrder';
+import { compareTimestamps } from '@leadlark/domain/timestamps';
 import { createSelector } from '@reduxjs/toolkit';
 import { isFuture } from 'date-fns/isFuture';
 import { useSelector } from 'react-redux';
