@@ -36,9 +36,11 @@ async function pullPage(device, { leads = [], resetReason = null }) {
   const cursor = '2020-01-01T00:00:00.000000Z';
   const changes = { ...emptyChanges, lead: leads };
   const body = { changes, removedLeadIds: [], cursor, hasMore: false, resetReason };
-  const removeHandler = device.server.registerHandler('GET /sync', () => ({ body }));
+  const removeHandler = device.server.registerHandler('GET /sync', () => {
+    removeHandler();
+    return { body };
+  });
   await device.sync();
-  removeHandler();
 }
 
 async function createDeviceWithRecoveredLead() {
