@@ -23,6 +23,7 @@ const DEFAULT_STATE = {
   isBatteryOptimized: false,
   hasPowerManagerSettings: false,
   notificationChannels: [],
+  blockedChannels: [],
   scheduledNotifications: [],
   displayedNotifications: [],
   openedSettings: [],

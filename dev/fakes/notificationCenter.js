@@ -19,11 +19,16 @@ function assertValidNotification({ id, data = {} }) {
 
 /** The operating system's side of notifications: channels, alarms and the notification tray. */
 export function createNotificationCenter({ getValues, setValues }) {
+  function canUseChannel(channel) {
+    const { notificationPermission, blockedChannels } = getValues();
+    return notificationPermission === 'granted' && !blockedChannels.includes(channel);
+  }
+
   /** Without permission or without its channel, a notification is dropped with no error. */
   function addToTray(notification) {
-    const { notificationPermission, notificationChannels, displayedNotifications } = getValues();
+    const { notificationChannels, displayedNotifications } = getValues();
     if (
-      notificationPermission === 'granted' &&
+      canUseChannel(notification.channel) &&
       notificationChannels.includes(notification.channel)
     ) {
       const otherNotifications = omitNotification(displayedNotifications, notification.id);
@@ -87,6 +92,7 @@ export function createNotificationCenter({ getValues, setValues }) {
     getDisplayedNotifications,
     scheduleNotification,
     dismissNotification,
+    canUseChannel,
     displayNotification(notification) {
       assertValidNotification(notification);
       addToTray(notification);

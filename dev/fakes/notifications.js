@@ -5,7 +5,6 @@ export function createFakeNotifications(deviceState, { returnToApp }) {
   let eventHandler = null;
   let initialEvent = null;
 
-  const canNotify = () => deviceState.getValues().notificationPermission === 'granted';
   const openSettings = async screenName => deviceState.appendValue('openedSettings', screenName);
 
   function requireDisplayedNotification(id) {
@@ -21,7 +20,8 @@ export function createFakeNotifications(deviceState, { returnToApp }) {
     async getPermissions() {
       const values = deviceState.getValues();
       return {
-        canNotify: canNotify(),
+        canNotify: center.canUseChannel('reminders'),
+        canShowAssignmentAlerts: center.canUseChannel('assignments'),
         canScheduleExactAlarms: values.canScheduleExactAlarms,
         isBatteryOptimized: values.isBatteryOptimized,
         hasPowerManagerSettings: values.hasPowerManagerSettings,
@@ -32,7 +32,7 @@ export function createFakeNotifications(deviceState, { returnToApp }) {
       if (deviceState.getValues().notificationPermission === 'notDetermined') {
         deviceState.setValues({ notificationPermission: 'granted' });
       }
-      return canNotify();
+      return deviceState.getValues().notificationPermission === 'granted';
     },
     scheduleNotification: async notification => center.scheduleNotification(notification),
     displayNotification: async notification => center.displayNotification(notification),
@@ -67,6 +67,7 @@ export function createFakeNotifications(deviceState, { returnToApp }) {
       center.deliverDueNotifications();
       deviceState.setValues({ notificationPermission });
     },
+    setBlockedChannels: blockedChannels => deviceState.setValues({ blockedChannels }),
     setExactAlarmsAllowed(canScheduleExactAlarms) {
       if (!canScheduleExactAlarms) {
         center.disarmAlarms();

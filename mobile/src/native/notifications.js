@@ -18,6 +18,11 @@ function isAuthorized(settings) {
   return settings.authorizationStatus === AuthorizationStatus.AUTHORIZED;
 }
 
+/** Android drops a notification on a blocked channel and reports no error. */
+async function canUseChannel(settings, channel) {
+  return isAuthorized(settings) && !(await notifee.isChannelBlocked(ANDROID_CHANNELS[channel].id));
+}
+
 function canScheduleExactAlarms(settings) {
   return settings.android.alarm !== AndroidNotificationSetting.DISABLED;
 }
@@ -53,14 +58,14 @@ export const notifications = {
   },
 
   async getPermissions() {
-    const [settings, isChannelBlocked, isBatteryOptimized, powerManager] = await Promise.all([
+    const [settings, isBatteryOptimized, powerManager] = await Promise.all([
       notifee.getNotificationSettings(),
-      notifee.isChannelBlocked(ANDROID_CHANNELS.reminders.id),
       notifee.isBatteryOptimizationEnabled(),
       notifee.getPowerManagerInfo(),
     ]);
     return {
-      canNotify: isAuthorized(settings) && !isChannelBlocked,
+      canNotify: await canUseChannel(settings, 'reminders'),
+      canShowAssignmentAlerts: await canUseChannel(settings, 'assignments'),
       canScheduleExactAlarms: canScheduleExactAlarms(settings),
       isBatteryOptimized,
       hasPowerManagerSettings: Boolean(powerManager.activity),

@@ -153,6 +153,7 @@ describe('getPermissions', () => {
   test('reports a phone without restrictions', async () => {
     await expect(notifications.getPermissions()).resolves.toEqual({
       canNotify: true,
+      canShowAssignmentAlerts: true,
       canScheduleExactAlarms: true,
       isBatteryOptimized: false,
       hasPowerManagerSettings: false,
@@ -168,6 +169,7 @@ describe('getPermissions', () => {
 
     await expect(notifications.getPermissions()).resolves.toEqual({
       canNotify: true,
+      canShowAssignmentAlerts: true,
       canScheduleExactAlarms: false,
       isBatteryOptimized: true,
       hasPowerManagerSettings: true,
@@ -180,6 +182,15 @@ describe('getPermissions', () => {
     );
 
     await expect(notifications.getPermissions()).resolves.toMatchObject({ canNotify: false });
+  });
+
+  test('only canShowAssignmentAlerts is false when the assignments channel is blocked', async () => {
+    notifee.isChannelBlocked.mockImplementation(async channelId => channelId === 'assignments-v1');
+
+    await expect(notifications.getPermissions()).resolves.toMatchObject({
+      canNotify: true,
+      canShowAssignmentAlerts: false,
+    });
   });
 
   test('canNotify is false when the reminders channel is blocked', async () => {

@@ -83,6 +83,24 @@ test('does not acknowledge an alert while notifications are denied', async () =>
   expect(inbox.messages).toEqual([ALERT_MESSAGE]);
 });
 
+test('does not acknowledge an alert while the assignments channel is blocked', async () => {
+  const { device, inbox } = await createDeviceWithInbox();
+  device.controls.setBlockedChannels(['assignments']);
+
+  await device.controls.runBackgroundFetch();
+
+  expect(inbox.messages).toEqual([ALERT_MESSAGE]);
+});
+
+test('displays an alert while only the reminders channel is blocked', async () => {
+  const { device } = await createDeviceWithInbox();
+  device.controls.setBlockedChannels(['reminders']);
+
+  await device.controls.runBackgroundFetch();
+
+  expect(device.controls.getDisplayedNotifications()).toMatchObject([{ id: ALERT_MESSAGE.id }]);
+});
+
 test('displays an alert at the next read if displaying it failed', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   const { device } = await createDeviceWithInbox();

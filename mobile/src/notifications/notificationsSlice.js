@@ -16,6 +16,7 @@ const notificationsSlice = createSlice({
     // Assumed until the first read, so that no warning appears for a moment at start-up.
     permissions: {
       canNotify: true,
+      canShowAssignmentAlerts: true,
       canScheduleExactAlarms: true,
       isBatteryOptimized: false,
       hasPowerManagerSettings: false,

@@ -31,6 +31,10 @@ export function enableNotifications() {
   };
 }
 
+export function openNotificationSettings() {
+  return (dispatch, getState, { services }) => services.notifications.openNotificationSettings();
+}
+
 export function openAlarmSettings() {
   return (dispatch, getState, { services }) => services.notifications.openAlarmSettings();
 }

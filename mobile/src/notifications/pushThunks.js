@@ -64,10 +64,12 @@ export function receivePushMessage(message) {
   return async (dispatch, getState, { reconciler }) => {
     await dispatch(refreshReminders());
     const settings = selectNotificationSettings(getState());
-    if (!settings || !selectPermissions(getState()).canNotify) {
+    const { canNotify, canShowAssignmentAlerts } = selectPermissions(getState());
+    const isSummary = message.kind === SUMMARY_KIND;
+    const canDisplay = isSummary ? canNotify : canShowAssignmentAlerts;
+    if (!settings || !canDisplay) {
       return false;
     }
-    const isSummary = message.kind === SUMMARY_KIND;
     const isEnabled = isSummary ? settings.dailySummaryEnabled : settings.assignmentAlertsEnabled;
     if (!isEnabled) {
       return true;

@@ -9,6 +9,7 @@ import {
   enableNotifications,
   openAlarmSettings,
   openBatterySettings,
+  openNotificationSettings,
   openPowerManagerSettings,
 } from '../../notifications/permissionThunks.js';
 import { refreshReminders } from '../../notifications/reminderThunks.js';
@@ -108,10 +109,20 @@ const AUTOSTART_CHECK = {
   fix: { label: 'Open autostart settings', createThunk: openPowerManagerSettings },
 };
 
-function checkPushRegistration({ settings, pushStatus, isOffline }) {
+function checkPushRegistration({ permissions, settings, pushStatus, isOffline }) {
   const check = { title: 'Assignment alerts', icon: UserCheck };
   if (settings?.assignmentAlertsEnabled === false) {
     return { ...check, result: 'unknown', statusLabel: 'Off' };
+  }
+  if (permissions.canNotify && !permissions.canShowAssignmentAlerts) {
+    return {
+      ...check,
+      result: 'failed',
+      statusLabel: 'Blocked',
+      explanation: 'They are turned off in your phone’s settings.',
+      steps: ['Open the notification settings.', 'Turn on “Assignment alerts”.'],
+      fix: { label: 'Open notification settings', createThunk: openNotificationSettings },
+    };
   }
   if (isOffline) {
     const explanation = 'They arrive when you are back online. Reminders work offline.';

@@ -91,6 +91,16 @@ describe('Reminder check', () => {
     expect(controls.getOpenedSettings()).toEqual(['notifications']);
   });
 
+  test('opens the system settings when the assignments channel is blocked', async () => {
+    const device = await renderRoute(ROUTES.reminderCheck, controls =>
+      controls.setBlockedChannels(['assignments']),
+    );
+
+    await pressControl('button', 'Open notification settings');
+
+    expect(device.controls.getOpenedSettings()).toEqual(['notifications']);
+  });
+
   test('opens the alarm and battery settings, which only Android has', async () => {
     const device = await renderRoute(ROUTES.reminderCheck, controls => {
       controls.setExactAlarmsAllowed(false);
