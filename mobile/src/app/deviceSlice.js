@@ -19,3 +19,8 @@ export const deviceReducer = deviceSlice.reducer;
 export function selectIsAppActive(state) {
   return state.device.appState === 'active';
 }
+
+/** Unlike selectIsOffline, this ignores a failed sync, after which a request may still succeed. */
+export function selectIsDeviceOnline(state) {
+  return state.device.isOnline;
+}

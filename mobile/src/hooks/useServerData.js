@@ -2,9 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { isRefusal } from '../api/ApiError.js';
-import { selectIsAppActive } from '../app/deviceSlice.js';
+import { selectIsAppActive, selectIsDeviceOnline } from '../app/deviceSlice.js';
 import { logUnexpectedError } from '../app/logUnexpectedError.js';
-import { selectIsDeviceOnline } from '../features/sync-status/syncStatusSelectors.js';
 
 const POLL_INTERVAL_MS = 1000;
 const RETRY_INTERVAL_MS = 5000;

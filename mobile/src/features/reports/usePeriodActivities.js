@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector.js';
 import { selectHistoryRefreshKey } from '../../hooks/useHistory.js';
 import { useThunkResult } from '../../hooks/useThunkResult.js';
 import { loadPeriodHistory } from '../../sync/historyThunks.js';
-import { useFocusedSelector } from './useFocusedSelector.js';
 
 /** Returns `{ activities, error, reload }`. activities is newest first, and null until it has loaded. */
 export function usePeriodActivities(period) {

@@ -4,11 +4,6 @@ import { selectOutboxEntries, selectRecords } from '../../sync/recordSelectors.j
 import { getItemLeadId, selectRecoveredRecords } from '../../sync/syncSelectors.js';
 import { buildSyncStatusRows } from './syncStatusRows.js';
 
-/** Unlike selectIsOffline, this ignores a failed sync, after which a request may still succeed. */
-export function selectIsDeviceOnline(state) {
-  return state.device.isOnline;
-}
-
 /** The active organization's "not synced" entries; with leadId, only those that concern that lead. */
 export const selectFailedEntries = createSelector(
   [

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { selectIsDeviceOnline } from './syncStatusSelectors.js';
+import { selectIsDeviceOnline } from '../../app/deviceSlice.js';
 
 const OFFLINE_ROW_PROPS = { disabled: true, description: 'Needs a connection' };
 

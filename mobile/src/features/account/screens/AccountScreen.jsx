@@ -7,6 +7,7 @@ import User from 'lucide-react-native/icons/user';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
+import { selectIsDeviceOnline } from '../../../app/deviceSlice.js';
 import { ScreenContainer } from '../../../design-system/components/ScreenContainer.jsx';
 import { ScreenHeader } from '../../../design-system/components/ScreenHeader.jsx';
 import { ScreenScrollView } from '../../../design-system/components/ScreenScrollView.jsx';
@@ -18,7 +19,6 @@ import {
   selectOrganization,
 } from '../../organizations/organizationSelectors.js';
 import { OfflineBanner } from '../../sync-status/components/OfflineBanner.jsx';
-import { selectIsDeviceOnline } from '../../sync-status/syncStatusSelectors.js';
 import { DeleteAccountSheet } from '../components/DeleteAccountSheet.jsx';
 import { DeleteOrganizationSheet } from '../components/DeleteOrganizationSheet.jsx';
 import { LeaveOrganizationSheet } from '../components/LeaveOrganizationSheet.jsx';

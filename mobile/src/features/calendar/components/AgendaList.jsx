@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { LoadingSkeleton } from '../../../design-system/components/LoadingSkeleton.jsx';
 import { toggleValue } from '../../../design-system/selection.js';
 import { spacing } from '../../../design-system/tokens/layout.js';
+import { useFocusedSelector } from '../../../hooks/useFocusedSelector.js';
 import { selectHasCompletedFirstSync } from '../../../sync/syncSelectors.js';
 import { FollowUpSheets } from '../../follow-ups/components/FollowUpSheets.jsx';
 import { useFollowUpActions } from '../../follow-ups/useFollowUpActions.js';
@@ -14,7 +15,6 @@ import {
   selectOverdueFollowUps,
   selectSuggestions,
 } from '../calendarSelectors.js';
-import { useFocusedSelector } from '../useFocusedSelector.js';
 import { AddFollowUpSheet } from './AddFollowUpSheet.jsx';
 import { AgendaRow } from './AgendaRow.jsx';
 

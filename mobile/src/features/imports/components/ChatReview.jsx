@@ -1,6 +1,7 @@
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
+import { selectIsDeviceOnline } from '../../../app/deviceSlice.js';
 import { Banner } from '../../../design-system/components/Banner.jsx';
 import { Button } from '../../../design-system/components/Button.jsx';
 import { FormContainer } from '../../../design-system/components/FormContainer.jsx';
@@ -13,7 +14,6 @@ import { selectCurrentMember } from '../../../sync/recordSelectors.js';
 import { RadioGroup } from '../../export/components/RadioGroup.jsx';
 import { selectOrganization } from '../../organizations/organizationSelectors.js';
 import { OfflineBanner } from '../../sync-status/components/OfflineBanner.jsx';
-import { selectIsDeviceOnline } from '../../sync-status/syncStatusSelectors.js';
 import { detectOwnSender } from '../chatSenders.js';
 import { getChatErrorMessage } from '../importErrorMessages.js';
 import { ChatExcerpt } from './ChatExcerpt.jsx';

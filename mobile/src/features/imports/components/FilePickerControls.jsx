@@ -1,8 +1,8 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useSelector } from 'react-redux';
+import { selectIsDeviceOnline } from '../../../app/deviceSlice.js';
 import { Banner } from '../../../design-system/components/Banner.jsx';
 import { Button } from '../../../design-system/components/Button.jsx';
-import { selectIsDeviceOnline } from '../../sync-status/syncStatusSelectors.js';
 import { UploadProgress } from './UploadProgress.jsx';
 
 /** upload is the result of useFileUpload. */

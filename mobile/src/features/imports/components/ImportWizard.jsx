@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { selectIsDeviceOnline } from '../../../app/deviceSlice.js';
 import { logUnexpectedError } from '../../../app/logUnexpectedError.js';
 import { Banner } from '../../../design-system/components/Banner.jsx';
 import { Button } from '../../../design-system/components/Button.jsx';
@@ -11,7 +12,6 @@ import { usePendingAction } from '../../../design-system/hooks/usePendingAction.
 import { formatCount } from '../../../formatting/text.js';
 import { DiscardChangesSheet } from '../../../forms/DiscardChangesSheet.jsx';
 import { OfflineBanner } from '../../sync-status/components/OfflineBanner.jsx';
-import { selectIsDeviceOnline } from '../../sync-status/syncStatusSelectors.js';
 import { getLeadFileErrorMessage } from '../importErrorMessages.js';
 import { countImportedSamePhoneRows, getMapping } from '../importOptions.js';
 import { selectImportAssigneeIds } from '../importSelectors.js';

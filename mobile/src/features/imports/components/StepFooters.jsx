@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
+import { selectIsDeviceOnline } from '../../../app/deviceSlice.js';
 import { Banner } from '../../../design-system/components/Banner.jsx';
 import { Button } from '../../../design-system/components/Button.jsx';
-import { selectIsDeviceOnline } from '../../sync-status/syncStatusSelectors.js';
 import { getLeadFileErrorMessage } from '../importErrorMessages.js';
 import { IMPORT_FIELD_LABELS, listMissingFields } from '../importOptions.js';
 

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
+import { selectIsDeviceOnline } from '../../../app/deviceSlice.js';
 import { FormContainer } from '../../../design-system/components/FormContainer.jsx';
 import { ScreenContainer } from '../../../design-system/components/ScreenContainer.jsx';
 import { ScreenHeader } from '../../../design-system/components/ScreenHeader.jsx';
 import { UnavailableLead } from '../../leads/components/UnavailableLead.jsx';
 import { selectAvailableLead } from '../../leads/leadSelectors.js';
 import { OfflineBanner } from '../../sync-status/components/OfflineBanner.jsx';
-import { selectIsDeviceOnline } from '../../sync-status/syncStatusSelectors.js';
 import { importChat, previewChat } from '../chatImportThunks.js';
 import { ChatExportGuide } from '../components/ChatExportGuide.jsx';
 import { ChatImportResult } from '../components/ChatImportResult.jsx';

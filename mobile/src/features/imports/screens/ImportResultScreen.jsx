@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
 import { getErrorMessage } from '../../../api/errorMessages.js';
+import { selectIsDeviceOnline } from '../../../app/deviceSlice.js';
 import { Banner } from '../../../design-system/components/Banner.jsx';
 import { Button } from '../../../design-system/components/Button.jsx';
 import { FormContainer } from '../../../design-system/components/FormContainer.jsx';
@@ -11,7 +12,6 @@ import { navigateToRoute } from '../../../navigation/navigateToRoute.js';
 import { ROUTES } from '../../../navigation/routeNames.js';
 import { OfflineBanner } from '../../sync-status/components/OfflineBanner.jsx';
 import { ServerDataFallback } from '../../sync-status/components/ServerDataFallback.jsx';
-import { selectIsDeviceOnline } from '../../sync-status/syncStatusSelectors.js';
 import { ImportActions } from '../components/ImportActions.jsx';
 import { ImportSummary } from '../components/ImportSummary.jsx';
 import { IMPORT_RESULT_MESSAGES } from '../importErrorMessages.js';

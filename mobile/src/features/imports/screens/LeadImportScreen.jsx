@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { selectIsDeviceOnline } from '../../../app/deviceSlice.js';
 import { Card } from '../../../design-system/components/Card.jsx';
 import { ScreenContainer } from '../../../design-system/components/ScreenContainer.jsx';
 import { ScreenHeader } from '../../../design-system/components/ScreenHeader.jsx';
@@ -9,7 +10,6 @@ import { ThemedText } from '../../../design-system/components/ThemedText.jsx';
 import { spacing } from '../../../design-system/tokens/layout.js';
 import { ROUTES } from '../../../navigation/routeNames.js';
 import { OfflineBanner } from '../../sync-status/components/OfflineBanner.jsx';
-import { selectIsDeviceOnline } from '../../sync-status/syncStatusSelectors.js';
 import { FilePickerControls } from '../components/FilePickerControls.jsx';
 import { ImportWizard } from '../components/ImportWizard.jsx';
 import { RecentImports } from '../components/RecentImports.jsx';

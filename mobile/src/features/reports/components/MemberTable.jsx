@@ -7,8 +7,8 @@ import { LoadingSkeleton } from '../../../design-system/components/LoadingSkelet
 import { SectionHeader } from '../../../design-system/components/SectionHeader.jsx';
 import { SettingsGroup } from '../../../design-system/components/SettingsGroup.jsx';
 import { spacing } from '../../../design-system/tokens/layout.js';
+import { useFocusedSelector } from '../../../hooks/useFocusedSelector.js';
 import { selectMemberRanking } from '../reportSelectors.js';
-import { useFocusedSelector } from '../useFocusedSelector.js';
 import { MemberTableRow } from './MemberTableRow.jsx';
 
 const COLLAPSED_ROW_COUNT = 5;

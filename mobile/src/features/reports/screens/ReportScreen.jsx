@@ -7,6 +7,7 @@ import { ScreenHeader } from '../../../design-system/components/ScreenHeader.jsx
 import { ScreenScrollView } from '../../../design-system/components/ScreenScrollView.jsx';
 import { SegmentedControl } from '../../../design-system/components/SegmentedControl.jsx';
 import { spacing } from '../../../design-system/tokens/layout.js';
+import { useFocusedSelector } from '../../../hooks/useFocusedSelector.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { selectCanManage, selectCanManageTeam } from '../../organizations/organizationSelectors.js';
 import { SyncBanner } from '../../sync-status/components/SyncBanner.jsx';
@@ -16,7 +17,6 @@ import { ReportSections } from '../components/ReportSections.jsx';
 import { ShareReportButton } from '../components/ShareReportButton.jsx';
 import { DEFAULT_PERIOD_TYPE, PERIOD_TYPE_OPTIONS } from '../periodText.js';
 import { selectReport } from '../reportSelectors.js';
-import { useFocusedSelector } from '../useFocusedSelector.js';
 import { usePeriod } from '../usePeriod.js';
 import { usePeriodActivities } from '../usePeriodActivities.js';
 

@@ -3,8 +3,8 @@ import { Button } from '../../../design-system/components/Button.jsx';
 import { FormChipGroup, FormTextField } from '../../../design-system/components/FormFields.jsx';
 import { resolveToneName, TONE_NAMES } from '../../../design-system/tokens/tones.js';
 import { SubmitErrorBanner } from '../../../forms/SubmitErrorBanner.jsx';
+import { buildUniqueNameSchema } from '../../../forms/uniqueNameSchema.js';
 import { useValidatedForm } from '../../../forms/useValidatedForm.js';
-import { buildUniqueNameSchema } from '../uniqueNameSchema.js';
 
 const COLOR_OPTIONS = TONE_NAMES.map(tone => ({
   value: tone,

@@ -1,11 +1,11 @@
 import Folder from 'lucide-react-native/icons/folder';
 import { useSelector } from 'react-redux';
 import { resolveToneName } from '../../../design-system/tokens/tones.js';
+import { selectLeadCountsByCategoryId } from '../../leads/leadCountSelectors.js';
 import { ManagerScreen } from '../../organizations/components/ManagerScreen.jsx';
 import { selectCategories } from '../../organizations/organizationSelectors.js';
 import { CategoryForm } from '../components/CategoryForm.jsx';
 import { LeadGroupingEditor } from '../components/LeadGroupingEditor.jsx';
-import { selectLeadCountsByCategoryId } from '../leadCountSelectors.js';
 
 export function CategoryListScreen() {
   const categories = useSelector(selectCategories);

@@ -4,11 +4,11 @@ import Building from 'lucide-react-native/icons/building';
 import Copy from 'lucide-react-native/icons/copy';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
+import Folder from 'lucide-react-native/icons/folder';
 import Globe from 'lucide-react-native/icons/globe';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Folder from 'lucide-react-native/icons/folder';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
@@ -22,7 +22,7 @@ import { ScreenHeader } from '../../../design-system/components/ScreenHeader.jsx
 import { ScreenScrollView } from '../../../design-system/components/ScreenScrollView.jsx';
 import { SettingsGroup } from '../../../design-system/components/SettingsGroup.jsx';
 import { SettingsRow } from '../../../design-system/components/SettingsRow.jsx';
-import { showToast } from '../../../design-system/toast.js';
+import { useTextActions } from '../../../hooks/useTextActions.js';
 import { ROUTES } from '../../../navigation/routeNames.js';
 import { SignOutSheet } from '../../auth/components/SignOutSheet.jsx';
 import { selectCanManage, selectIsSolo } from '../../organizations/organizationSelectors.js';
@@ -74,7 +74,8 @@ const DATA_LINKS = [
 ];
 
 export function SettingsScreen({ navigation }) {
-  const { apiUrl, services } = useRuntime();
+  const { apiUrl } = useRuntime();
+  const { openWebPage } = useTextActions();
   const canManage = useSelector(selectCanManage);
   const isSolo = useSelector(selectIsSolo);
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
@@ -88,14 +89,6 @@ export function SettingsScreen({ navigation }) {
         {...rowProps}
       />
     ));
-  }
-
-  async function openPrivacyPolicy() {
-    try {
-      await services.linking.openUrl(`${apiUrl}/privacy`);
-    } catch {
-      showToast({ type: 'error', message: "Couldn't open a browser on this phone." });
-    }
   }
 
   return (
@@ -121,7 +114,7 @@ export function SettingsScreen({ navigation }) {
             label="Privacy policy"
             icon={ShieldCheck}
             tone="slate"
-            onPress={openPrivacyPolicy}
+            onPress={() => openWebPage(`${apiUrl}/privacy`)}
           />
           <SettingsRow
             label="Sign out"

@@ -2,11 +2,11 @@ import { tagSchema } from '@leadlark/domain/schemas/recordSchemas';
 import Tag from 'lucide-react-native/icons/tag';
 import { useSelector } from 'react-redux';
 import { SingleFieldForm } from '../../../forms/SingleFieldForm.jsx';
+import { buildUniqueNameSchema } from '../../../forms/uniqueNameSchema.js';
+import { selectLeadCountsByTagId } from '../../leads/leadCountSelectors.js';
 import { ManagerScreen } from '../../organizations/components/ManagerScreen.jsx';
 import { selectTags } from '../../organizations/organizationSelectors.js';
 import { LeadGroupingEditor } from '../components/LeadGroupingEditor.jsx';
-import { selectLeadCountsByTagId } from '../leadCountSelectors.js';
-import { buildUniqueNameSchema } from '../uniqueNameSchema.js';
 
 function TagForm({ record: tag, records: tags, onSubmit }) {
   return (

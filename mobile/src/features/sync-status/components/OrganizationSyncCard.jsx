@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { selectIsDeviceOnline } from '../../../app/deviceSlice.js';
 import { Avatar } from '../../../design-system/components/Avatar.jsx';
 import { Badge } from '../../../design-system/components/Badge.jsx';
 import { Card } from '../../../design-system/components/Card.jsx';
@@ -13,7 +14,6 @@ import {
 } from '../../../sync/syncSelectors.js';
 import { selectOrganization } from '../../organizations/organizationSelectors.js';
 import { describeSyncState } from '../syncMessages.js';
-import { selectIsDeviceOnline } from '../syncStatusSelectors.js';
 
 export function OrganizationSyncCard({ orgId }) {
   const { name } = useSelector(state => selectOrganization(state, orgId));

@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux';
 import { getErrorMessage } from '../../../api/errorMessages.js';
+import { selectIsDeviceOnline } from '../../../app/deviceSlice.js';
 import { ErrorState } from '../../../design-system/components/ErrorState.jsx';
 import { LoadingSkeleton } from '../../../design-system/components/LoadingSkeleton.jsx';
-import { selectIsDeviceOnline } from '../syncStatusSelectors.js';
 
 /** Replaces the content until useServerData has data. Offline, the screen's OfflineBanner explains. */
 export function ServerDataFallback({ error, errorMessages, ...errorStateProps }) {

@@ -3,6 +3,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { selectIsDeviceOnline } from '../../../app/deviceSlice.js';
 import { Button } from '../../../design-system/components/Button.jsx';
 import { ScreenContainer } from '../../../design-system/components/ScreenContainer.jsx';
 import { ScreenFooter } from '../../../design-system/components/ScreenFooter.jsx';
@@ -11,7 +12,7 @@ import { spacing } from '../../../design-system/tokens/layout.js';
 import { syncAllOrganizations } from '../../../sync/syncThunks.js';
 import { DiscardEntriesSheet, DiscardRecoveredSheet } from '../components/DiscardSheets.jsx';
 import { SyncStatusRow } from '../components/SyncStatusRow.jsx';
-import { selectIsDeviceOnline, selectSyncStatusRows } from '../syncStatusSelectors.js';
+import { selectSyncStatusRows } from '../syncStatusSelectors.js';
 
 /** The active organization comes first. */
 function selectRowsPerOrganization(state) {

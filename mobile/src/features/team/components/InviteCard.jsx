@@ -4,42 +4,27 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { useRuntime } from '../../../app/RuntimeContext.js';
+import { selectIsDeviceOnline } from '../../../app/deviceSlice.js';
 import { Button } from '../../../design-system/components/Button.jsx';
 import { Card } from '../../../design-system/components/Card.jsx';
 import { IconButton } from '../../../design-system/components/IconButton.jsx';
 import { IconTile } from '../../../design-system/components/IconTile.jsx';
 import { ThemedText } from '../../../design-system/components/ThemedText.jsx';
 import { useThemedStyles } from '../../../design-system/hooks/useThemedStyles.js';
-import { showToast } from '../../../design-system/toast.js';
 import { formatDate, formatTime } from '../../../formatting/dates.js';
 import { useDispatchWithToast } from '../../../hooks/useDispatchWithToast.js';
 import { useNow } from '../../../hooks/useNow.js';
+import { useTextActions } from '../../../hooks/useTextActions.js';
 import { selectOrganization } from '../../organizations/organizationSelectors.js';
-import { selectIsDeviceOnline } from '../../sync-status/syncStatusSelectors.js';
 import { createInviteCode } from '../teamThunks.js';
 
 function InviteCode({ organization, now, createAction }) {
   const { name, inviteCode, inviteExpiresAt } = organization;
-  const { clipboard, share } = useRuntime().services;
+  const { copyText, shareText } = useTextActions();
   const styles = useThemedStyles(createStyles);
   // Not a relative day, because the invitation may be read on another day.
   const expiryText = `${formatDate(inviteExpiresAt, now)}, ${formatTime(inviteExpiresAt)}`;
-
-  async function copyCode() {
-    await clipboard.setText(inviteCode);
-    showToast({ message: 'Code copied' });
-  }
-
-  async function shareInvitation() {
-    try {
-      await share.shareText(
-        `Join ${name} on Leadlark. Sign up in the app, tap "Join with code" and enter ${inviteCode}. The code works until ${expiryText}.`,
-      );
-    } catch {
-      showToast({ type: 'error', message: "Couldn't share. Copy the code instead." });
-    }
-  }
+  const invitation = `Join ${name} on Leadlark. Sign up in the app, tap "Join with code" and enter ${inviteCode}. The code works until ${expiryText}.`;
 
   return (
     <>
@@ -57,10 +42,20 @@ function InviteCode({ organization, now, createAction }) {
           </ThemedText>
           <ThemedText variant="caption" color="textSecondary">{`Expires ${expiryText}`}</ThemedText>
         </View>
-        <IconButton icon={Copy} label="Copy code" variant="text" onPress={copyCode} />
+        <IconButton
+          icon={Copy}
+          label="Copy code"
+          variant="text"
+          onPress={() => copyText(inviteCode, 'Code copied')}
+        />
       </View>
       <View style={styles.buttons}>
-        <Button label="Share" icon={Share2} onPress={shareInvitation} style={styles.button} />
+        <Button
+          label="Share"
+          icon={Share2}
+          onPress={() => shareText(invitation)}
+          style={styles.button}
+        />
         <Button label="Replace code" variant="outlined" style={styles.button} {...createAction} />
       </View>
     </>

@@ -5,7 +5,7 @@ import { Badge } from '../../../design-system/components/Badge.jsx';
 import { SettingsRow } from '../../../design-system/components/SettingsRow.jsx';
 import { formatCount } from '../../../formatting/text.js';
 import { selectCurrentMember } from '../../../sync/recordSelectors.js';
-import { selectLeadCountsByAssigneeId } from '../../settings/leadCountSelectors.js';
+import { selectLeadCountsByAssigneeId } from '../../leads/leadCountSelectors.js';
 import { listMembershipChanges } from '../membershipChanges.js';
 
 const ROLE_TONES = { owner: 'violet', manager: 'cyan', agent: 'slate' };

@@ -3,8 +3,8 @@ import { useSelector } from 'react-redux';
 import { Banner } from '../../../design-system/components/Banner.jsx';
 import { formatCount } from '../../../formatting/text.js';
 import { ROUTES } from '../../../navigation/routeNames.js';
+import { selectLeadCountsByAssigneeId } from '../../leads/leadCountSelectors.js';
 import { selectCanManage } from '../../organizations/organizationSelectors.js';
-import { selectLeadCountsByAssigneeId } from '../../settings/leadCountSelectors.js';
 import { selectMembersToReassign } from '../teamSelectors.js';
 
 function selectNextMemberToReassign(state) {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
+import { selectIsDeviceOnline } from '../../../app/deviceSlice.js';
 import { LoadingSkeleton } from '../../../design-system/components/LoadingSkeleton.jsx';
 import { ScreenScrollView } from '../../../design-system/components/ScreenScrollView.jsx';
 import { SettingsGroup } from '../../../design-system/components/SettingsGroup.jsx';
@@ -8,7 +9,6 @@ import { selectHasCompletedFirstSync } from '../../../sync/syncSelectors.js';
 import { ManagerScreen } from '../../organizations/components/ManagerScreen.jsx';
 import { selectMembersByUserId } from '../../organizations/organizationSelectors.js';
 import { OfflineBanner } from '../../sync-status/components/OfflineBanner.jsx';
-import { selectIsDeviceOnline } from '../../sync-status/syncStatusSelectors.js';
 import { InviteCard } from '../components/InviteCard.jsx';
 import { MemberRow } from '../components/MemberRow.jsx';
 import { MemberSheets } from '../components/MemberSheets.jsx';

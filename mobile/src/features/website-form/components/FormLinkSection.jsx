@@ -3,32 +3,21 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Globe from 'lucide-react-native/icons/globe';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { View } from 'react-native';
-import { useRuntime } from '../../../app/RuntimeContext.js';
 import { Button } from '../../../design-system/components/Button.jsx';
 import { IconButton } from '../../../design-system/components/IconButton.jsx';
 import { IconTile } from '../../../design-system/components/IconTile.jsx';
 import { ThemedText } from '../../../design-system/components/ThemedText.jsx';
 import { useThemedStyles } from '../../../design-system/hooks/useThemedStyles.js';
-import { showToast } from '../../../design-system/toast.js';
 import { formatDate } from '../../../formatting/dates.js';
 import { formatCount } from '../../../formatting/text.js';
 import { useNow } from '../../../hooks/useNow.js';
-import { useTextSharing } from '../useTextSharing.js';
+import { useTextActions } from '../../../hooks/useTextActions.js';
 
 export function FormLinkSection({ captureToken: { url, leadCount, createdAt }, children }) {
   const styles = useThemedStyles(createStyles);
   const now = useNow();
-  const { linking } = useRuntime().services;
-  const { copyText, shareText } = useTextSharing();
+  const { copyText, shareText, openWebPage } = useTextActions();
   const leadText = leadCount > 0 ? formatCount(leadCount, 'lead') : 'No leads yet';
-
-  async function openPage() {
-    try {
-      await linking.openUrl(url);
-    } catch {
-      showToast({ type: 'error', message: "Couldn't open a browser. Copy the link instead." });
-    }
-  }
 
   return (
     <View style={styles.section}>
@@ -71,7 +60,7 @@ export function FormLinkSection({ captureToken: { url, leadCount, createdAt }, c
           label="Open page"
           icon={ExternalLink}
           variant="outlined"
-          onPress={openPage}
+          onPress={() => openWebPage(url)}
           style={styles.button}
         />
       </View>

@@ -6,7 +6,7 @@ import { Button } from '../../../design-system/components/Button.jsx';
 import { FieldContainer } from '../../../design-system/components/FieldContainer.jsx';
 import { ThemedText } from '../../../design-system/components/ThemedText.jsx';
 import { useThemedStyles } from '../../../design-system/hooks/useThemedStyles.js';
-import { useTextSharing } from '../useTextSharing.js';
+import { useTextActions } from '../../../hooks/useTextActions.js';
 
 export function CodeBlock({ label, hint, text }) {
   const styles = useThemedStyles(createStyles);
@@ -24,7 +24,7 @@ export function CodeBlock({ label, hint, text }) {
 
 /** Shows a snippet to copy or share. label, such as `Code`, also names it in the buttons. */
 export function SnippetSheet({ instruction, label, snippet, onClose, children, ...sheetProps }) {
-  const { copyText, shareText } = useTextSharing();
+  const { copyText, shareText } = useTextActions();
 
   async function copySnippet() {
     await copyText(snippet, `${label} copied`);

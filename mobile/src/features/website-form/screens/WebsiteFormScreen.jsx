@@ -1,13 +1,13 @@
 import Globe from 'lucide-react-native/icons/globe';
 import Plus from 'lucide-react-native/icons/plus';
 import { useSelector } from 'react-redux';
+import { selectIsDeviceOnline } from '../../../app/deviceSlice.js';
 import { Button } from '../../../design-system/components/Button.jsx';
 import { EmptyState } from '../../../design-system/components/EmptyState.jsx';
 import { ScreenScrollView } from '../../../design-system/components/ScreenScrollView.jsx';
 import { ManagerScreen } from '../../organizations/components/ManagerScreen.jsx';
 import { OfflineBanner } from '../../sync-status/components/OfflineBanner.jsx';
 import { ServerDataFallback } from '../../sync-status/components/ServerDataFallback.jsx';
-import { selectIsDeviceOnline } from '../../sync-status/syncStatusSelectors.js';
 import { EnquiryFormCard } from '../components/EnquiryFormCard.jsx';
 import { useCaptureTokens } from '../useCaptureTokens.js';
 

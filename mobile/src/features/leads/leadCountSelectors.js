@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { selectLeads } from '../leads/leadSelectors.js';
+import { selectLeads } from './leadSelectors.js';
 
 /** Returns a selector of a Map from each id that listIds(lead) gives to its number of leads. */
 function createLeadCountSelector(listIds) {

@@ -3,8 +3,8 @@ import { useEffect, useRef } from 'react';
 import { useSelector } from 'react-redux';
 
 /**
- * Like useSelector, but keeps its last result while the screen is hidden, so that an edit on another
- * screen does not recompute the figures of every lead.
+ * Like useSelector, but keeps its last result while the screen is not focused. A tab stays mounted, and
+ * would otherwise scan all records after each edit on another screen. selector must be memoized.
  */
 export function useFocusedSelector(selector) {
   const isFocused = useIsFocused();
