@@ -61,7 +61,7 @@ export function createInMemoryServer({ pageSize = MAX_PAGE_SIZE } = {}) {
   function handleRequest(request) {
     requests.push(request);
     const handler = registeredHandlers.get(request.route) ?? syncHandlers.get(request.route);
-    return handler ? handler(request) : buildErrorResponse(404, 'not_found');
+    return handler ? handler(request) : buildErrorResponse(404, 'route_not_found');
   }
 
   return {

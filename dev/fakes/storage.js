@@ -1,7 +1,7 @@
 // Android reads a row through a cursor window of about 2 MB.
-export const MAX_VALUE_BYTES = 2 * 1024 * 1024;
+const MAX_VALUE_BYTES = 2 * 1024 * 1024;
 // SQLite before 3.32 binds at most 999 variables, and a batch binds one per key.
-export const MAX_BATCH_KEY_COUNT = 999;
+const MAX_BATCH_KEY_COUNT = 999;
 
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 

@@ -1,19 +1,17 @@
 import { LEAD_STATUSES } from './constants.js';
+import { groupRecords } from './grouping.js';
+import { sumLeadValues } from './reports/leadMetrics.js';
 
 /**
  * Returns `{ status, leads, totalValue }` for each of statuses, in pipeline order. As in a filter, an
  * empty statuses means all of them. Each column keeps the order of leads.
  */
 export function buildBoardColumns(leads, statuses) {
-  const columnsByStatus = Object.fromEntries(
-    LEAD_STATUSES.map(status => [status, { status, leads: [], totalValue: 0 }]),
-  );
-  leads.forEach(lead => {
-    const column = columnsByStatus[lead.status];
-    column.leads.push(lead);
-    column.totalValue += Number(lead.value ?? 0);
-  });
-  return Object.values(columnsByStatus).filter(
-    ({ status }) => statuses.length === 0 || statuses.includes(status),
+  const leadsByStatus = groupRecords(leads, lead => lead.status);
+  return LEAD_STATUSES.filter(status => statuses.length === 0 || statuses.includes(status)).map(
+    status => {
+      const columnLeads = leadsByStatus.get(status) ?? [];
+      return { status, leads: columnLeads, totalValue: sumLeadValues(columnLeads) };
+    },
   );
 }

@@ -8,7 +8,8 @@ import { requireHttps } from './middleware/requireHttps.js';
 import { createAccountRoutes } from './routes/accountRoutes.js';
 import { createAssetRoutes } from './routes/assetRoutes.js';
 import { createAuthRoutes } from './routes/authRoutes.js';
-import { createCaptureRoutes } from './routes/captureRoutes.js';
+import { createCaptureTokenRoutes } from './routes/captureTokenRoutes.js';
+import { createEnquiryRoutes } from './routes/enquiryRoutes.js';
 import { createHealthRoutes } from './routes/healthRoutes.js';
 import { createImportRoutes } from './routes/importRoutes.js';
 import { createOrganizationRoutes } from './routes/organizationRoutes.js';
@@ -45,7 +46,7 @@ export function createApp(dependencies) {
 
   // The public routes set their own CORS policy and body limits.
   app.use(createPageRoutes(dependencies));
-  app.use(createCaptureRoutes(dependencies));
+  app.use(createEnquiryRoutes(dependencies));
 
   if (config.corsOrigin) {
     app.use(cors({ origin: config.corsOrigin }));
@@ -58,6 +59,7 @@ export function createApp(dependencies) {
   app.use(createSyncRoutes(dependencies));
   app.use(createPushRoutes(dependencies));
   app.use(createImportRoutes(dependencies));
+  app.use(createCaptureTokenRoutes(dependencies));
 
   app.use(rejectUnknownRoute, createApiErrorHandler(dependencies));
   return app;

@@ -20,7 +20,7 @@ export async function startHttpServer({ tls, host, port }) {
     }
   });
 
-  /** Refuses new connections, and resolves once the requests in progress have been answered. */
+  /** Refuses new connections, and resolves once the requests in progress have completed. */
   async function drainRequests() {
     httpServer.close();
     const timeout = setTimeout(() => httpServer.closeAllConnections(), DRAIN_TIMEOUT_MS);

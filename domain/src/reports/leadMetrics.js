@@ -8,7 +8,7 @@ import { calculateMedian, calculatePercentage } from './statistics.js';
 const MINUTES_PER_DAY = 1440;
 
 /** Adds whole hundredths, which have no floating-point error. */
-function sumLeadValues(leads) {
+export function sumLeadValues(leads) {
   return leads.reduce((sum, lead) => sum + Math.round(Number(lead.value ?? 0) * 100), 0) / 100;
 }
 

@@ -8,11 +8,11 @@ import {
 import { countCodePoints } from '../text.js';
 import { buildTextField, emailField } from './fields.js';
 
-export const accountEmailField = emailField
+const accountEmailField = emailField
   .transform(value => (typeof value === 'string' ? value.toLowerCase() : value))
   .required('Enter your email address.');
 
-export const displayNameField = buildTextField(MAX_NAME_LENGTH);
+const displayNameField = buildTextField(MAX_NAME_LENGTH);
 
 export const passwordField = string()
   .required('Enter your password.')

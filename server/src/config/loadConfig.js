@@ -8,7 +8,7 @@ const MIN_JWT_SECRET_LENGTH = 32;
 const PORT_MESSAGE = 'PORT must be an integer from 0 to 65535';
 
 /** Its message names variables but never their values, which can be secrets. */
-export class ConfigError extends Error {
+class ConfigError extends Error {
   constructor(problems) {
     super(['Invalid configuration:', ...problems].join('\n  - '));
     this.name = 'ConfigError';

@@ -1,4 +1,3 @@
-import { normalizePhoneNumber } from '@leadlark/domain/phoneNumbers';
 import { leadSchema } from '@leadlark/domain/schemas/recordSchemas';
 import { object } from 'yup';
 import { getEnquiryForm, submitEnquiry } from '../services/enquiryService.js';
@@ -29,13 +28,6 @@ const enquirySchema = object({
   message: leadSchema.fields.notes.transform(normalizeMessage).default(''),
 });
 
-function validateEnquiry(body, { defaultCountry }) {
-  const phoneText =
-    typeof body.phone === 'number' ? String(body.phone) : readTextField(body, 'phone');
-  const phone = normalizePhoneNumber(phoneText, defaultCountry) ?? phoneText;
-  return validateInput(enquirySchema, { ...body, phone });
-}
-
 /** Returns the messages for an error that the visitor can resolve, otherwise undefined. */
 function getFormErrors(error) {
   if (error.code === 'rate_limited') {
@@ -52,7 +44,9 @@ export function createEnquiryController(dependencies) {
   async function acceptEnquiry(request, { captureToken, organization }) {
     const body = request.body ?? {};
     await consumeAttempt(addressLimiter, `${captureToken.id}:${getClientAddress(request)}`);
-    const enquiry = validateEnquiry(body, organization);
+    const enquiry = validateInput(enquirySchema, body, {
+      defaultCountry: organization.defaultCountry,
+    });
     // A bot that fills the hidden field gets the normal response, so that it does not adapt.
     if (!body[HONEYPOT_FIELD]) {
       await consumeAttempt(tokenLimiter, captureToken.id);

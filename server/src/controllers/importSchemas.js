@@ -1,6 +1,5 @@
 import { LEAD_PRIORITIES, LEAD_SOURCES, LEAD_STATUSES } from '@leadlark/domain/constants';
 import { buildEnumField, buildListField, idField } from '@leadlark/domain/schemas/fields';
-import { isKnownTimeZone } from '@leadlark/domain/schemas/organizationSchemas';
 import { array, number, object, string } from 'yup';
 import {
   DATE_FIELDS,
@@ -9,14 +8,10 @@ import {
   MAX_LISTED_SAME_PHONE_COUNT,
 } from '../imports/constants.js';
 import { IMPORT_FIELDS } from '../imports/headerNames.js';
+import { timeZoneField } from './timeZoneField.js';
 
 const indexField = number().strict().integer().min(0);
 const dateOrderField = buildEnumField(DATE_ORDERS);
-const timeZoneField = string().test({
-  message: 'timeZone must be an IANA time zone',
-  skipAbsent: true,
-  test: isKnownTimeZone,
-});
 
 function buildObjectField(keys, valueField) {
   return object(Object.fromEntries(keys.map(key => [key, valueField]))).default(undefined);

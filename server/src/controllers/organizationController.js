@@ -1,5 +1,5 @@
 import { joinOrganizationSchema } from '@leadlark/domain/schemas/accountSchemas';
-import { isKnownTimeZone, organizationSchema } from '@leadlark/domain/schemas/organizationSchemas';
+import { organizationSchema } from '@leadlark/domain/schemas/organizationSchemas';
 import { joinOrganization } from '../services/inviteService.js';
 import {
   createOrganization,
@@ -8,14 +8,11 @@ import {
   listOrganizations,
 } from '../services/organizationService.js';
 import { getClientAddress } from './clientAddress.js';
+import { timeZoneField } from './timeZoneField.js';
 import { validateInput } from './validateInput.js';
 
 const newOrganizationSchema = organizationSchema.pick(['name']).shape({
-  timeZone: organizationSchema.fields.timeZone.nullable().test({
-    message: 'timeZone must be an IANA time zone name',
-    skipAbsent: true,
-    test: isKnownTimeZone,
-  }),
+  timeZone: timeZoneField.nullable(),
 });
 
 export function createOrganizationController(dependencies) {

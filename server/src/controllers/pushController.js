@@ -1,5 +1,4 @@
 import { booleanField, idField } from '@leadlark/domain/schemas/fields';
-import { isKnownTimeZone } from '@leadlark/domain/schemas/organizationSchemas';
 import { array, object, string } from 'yup';
 import {
   changeNotificationSettings,
@@ -12,6 +11,7 @@ import {
   registerPushToken,
   unregisterPushToken,
 } from '../services/pushService.js';
+import { timeZoneField } from './timeZoneField.js';
 import { validateInput } from './validateInput.js';
 
 const tokenSchema = object({
@@ -25,12 +25,7 @@ const acknowledgementSchema = tokenSchema.shape({
 });
 
 const settingsSchema = object({
-  timeZone: string().test({
-    name: 'timeZone',
-    message: 'must be an IANA time zone name',
-    skipAbsent: true,
-    test: isKnownTimeZone,
-  }),
+  timeZone: timeZoneField,
   summaryTime: string().matches(/^([01]\d|2[0-3]):[0-5]\d$/, 'must have the format HH:mm'),
   dailySummaryEnabled: booleanField,
   assignmentAlertsEnabled: booleanField,

@@ -11,9 +11,11 @@ function collectFieldErrors(validationError) {
 }
 
 /** Returns { values }, cast and without unknown keys, or { errors } with a message per field. */
-export function validateForm(schema, input) {
+export function validateForm(schema, input, context) {
   try {
-    return { values: schema.validateSync(input ?? {}, { abortEarly: false, stripUnknown: true }) };
+    return {
+      values: schema.validateSync(input ?? {}, { abortEarly: false, stripUnknown: true, context }),
+    };
   } catch (error) {
     if (ValidationError.isError(error)) {
       return { errors: collectFieldErrors(error) };
@@ -28,8 +30,8 @@ export function validateForm(schema, input) {
 }
 
 /** Returns the values of a body, query or params object, or throws a 400 ApiError. */
-export function validateInput(schema, input) {
-  const { values, errors } = validateForm(schema, input);
+export function validateInput(schema, input, context) {
+  const { values, errors } = validateForm(schema, input, context);
   if (errors) {
     const message = `Invalid value for: ${Object.keys(errors).join(', ')}`;
     throw new ApiError(400, 'validation_failed', message, { fields: errors });

@@ -5,15 +5,18 @@ import {
   runImportStep,
 } from '../services/importJobService.js';
 
+const RESUME_STALLED_IMPORTS_TASK = 'resume_stalled_imports';
+const DELETE_EXPIRED_IMPORTS_TASK = 'delete_expired_imports';
+
 export const IMPORT_CRON_ITEMS = [
-  { task: 'resumeStalledImports', match: '* * * * *', options: { maxAttempts: 1 } },
-  { task: 'deleteExpiredImportData', match: '*/10 * * * *', options: { maxAttempts: 1 } },
+  { task: RESUME_STALLED_IMPORTS_TASK, match: '* * * * *', options: { maxAttempts: 1 } },
+  { task: DELETE_EXPIRED_IMPORTS_TASK, match: '*/10 * * * *', options: { maxAttempts: 1 } },
 ];
 
 export function createImportTasks(dependencies) {
   return {
     [IMPORT_STEP_TASK]: payload => runImportStep(dependencies, payload),
-    resumeStalledImports: () => resumeStalledImports(dependencies),
-    deleteExpiredImportData: () => deleteExpiredImportData(dependencies),
+    [RESUME_STALLED_IMPORTS_TASK]: () => resumeStalledImports(dependencies),
+    [DELETE_EXPIRED_IMPORTS_TASK]: () => deleteExpiredImportData(dependencies),
   };
 }

@@ -1,7 +1,7 @@
 import { TZDate } from '@date-fns/tz';
+import { applySummaryTime } from '@leadlark/domain/dailySummary';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
-import { set } from 'date-fns/set';
 import { startOfDay } from 'date-fns/startOfDay';
 
 function convertToUtc(localDate) {
@@ -13,10 +13,9 @@ function convertToUtc(localDate) {
  * reached, its end, and the first summary time after now.
  */
 export function getSummarySchedule({ timeZone, summaryTime }, now) {
-  const [hours, minutes] = summaryTime.split(':').map(Number);
   const today = startOfDay(new TZDate(now, timeZone));
   const tomorrow = startOfDay(addDays(today, 1));
-  const getSummaryAt = day => convertToUtc(set(day, { hours, minutes }));
+  const getSummaryAt = day => convertToUtc(applySummaryTime(day, summaryTime));
   const isDue = getSummaryAt(today) <= now;
   return {
     date: format(today, 'yyyy-MM-dd'),

@@ -1,4 +1,4 @@
-/** A token that another user registered moves to the session's user: the phone has changed hands. */
+/** A token that another user registered on the same installation moves to the session's user. */
 export async function upsertPushToken(database, { token, sessionId }) {
   await database.query(
     `INSERT INTO push_tokens (token, user_id, session_id)

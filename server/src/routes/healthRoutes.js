@@ -8,7 +8,7 @@ export function createHealthRoutes({ pool, logger }) {
       await pingDatabase(pool);
     } catch (error) {
       logger.warn(`Health check failed: ${error.message || error.code}`);
-      throw new ApiError(503, 'service_unavailable', 'The database does not answer');
+      throw new ApiError(503, 'service_unavailable', 'The database is unavailable');
     }
     response.json({ status: 'ok' });
   }

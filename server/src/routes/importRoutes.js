@@ -1,5 +1,4 @@
 import { Router } from 'express';
-import { createCaptureTokenController } from '../controllers/captureTokenController.js';
 import { createImportController } from '../controllers/importController.js';
 import { createFileParser } from '../imports/createFileParser.js';
 import { authenticate } from '../middleware/authenticate.js';
@@ -9,13 +8,11 @@ import { consumeAttempt, createRateLimiter } from '../services/rateLimits.js';
 
 const PARSE_LIMIT = { name: 'parseByUser', maxAttempts: 300, windowSeconds: 15 * 60 };
 
-/** The members' routes for bringing leads in: files, chats and the settings of the website form. */
 export function createImportRoutes(dependencies) {
   const importController = createImportController({
     ...dependencies,
     parseFile: createFileParser(),
   });
-  const captureTokenController = createCaptureTokenController(dependencies);
   const parseLimiter = createRateLimiter(dependencies.pool, PARSE_LIMIT);
 
   async function limitParsing(request, response, next) {
@@ -41,9 +38,5 @@ export function createImportRoutes(dependencies) {
     .get('/imports/:importId/failed-rows', requireMember, importController.getFailedRows)
     .post('/imports/:importId/undo', requireMember, importController.undoImport)
     .post('/leads/:leadId/chat-imports/preview', requireUpload, importController.previewChat)
-    .post('/leads/:leadId/chat-imports', requireUpload, importController.importChat)
-    .get('/capture-tokens', requireMember, captureTokenController.listTokens)
-    .post('/capture-tokens', requireMember, captureTokenController.createToken)
-    .patch('/capture-tokens/:id', requireMember, captureTokenController.updateToken)
-    .delete('/capture-tokens/:id', requireMember, captureTokenController.revokeToken);
+    .post('/leads/:leadId/chat-imports', requireUpload, importController.importChat);
 }

@@ -1,3 +1,4 @@
+import { MAX_NAME_LENGTH } from '@leadlark/domain/limits';
 import bcrypt from 'bcrypt';
 import { ApiError } from '../apiError.js';
 import { withTransaction } from '../database/withTransaction.js';
@@ -12,7 +13,7 @@ async function createAccount({ config, pool }, { email, password, displayName })
   return withTransaction(pool, async client => {
     const user = await insertUser(client, {
       email,
-      displayName: displayName || emailLocalPart,
+      displayName: displayName || emailLocalPart.slice(0, MAX_NAME_LENGTH),
       passwordHash,
     });
     if (!user) {

@@ -7,11 +7,10 @@ import {
 } from '../repositories/captureTokenRepository.js';
 import { listReferenceRecords } from '../repositories/recordReadRepository.js';
 import { assertActiveAssignees } from './leadDistribution.js';
-import { assertRole } from './membershipAccess.js';
+import { assertManager } from './membershipAccess.js';
 import { runMemberWrite } from './membershipWrites.js';
 import { generateToken } from './randomTokens.js';
 
-const ALLOWED_ROLES = ['owner', 'manager'];
 const MAX_TOKEN_COUNT = 20;
 
 function describeCaptureToken({ config }, captureToken) {
@@ -27,7 +26,7 @@ function createNotFoundError(id) {
 
 function runManagerWrite(dependencies, membership, callback) {
   return runMemberWrite(dependencies, membership, (write, actor) => {
-    assertRole(actor, ALLOWED_ROLES);
+    assertManager(actor);
     return callback(write);
   });
 }
@@ -38,7 +37,7 @@ async function assertAssignees({ client, orgId }, assigneeIds) {
 }
 
 export async function listCaptureTokens(dependencies, membership) {
-  assertRole(membership, ALLOWED_ROLES);
+  assertManager(membership);
   const captureTokens = await listOrganizationCaptureTokens(dependencies.pool, membership.orgId);
   return captureTokens.map(captureToken => describeCaptureToken(dependencies, captureToken));
 }

@@ -23,7 +23,7 @@ import { runOrganizationWrite } from './organizationWrite.js';
 import { createEditor } from './serverEdits.js';
 import { loadWorkingSet, persistWorkingSet } from './workingSetService.js';
 
-export const IMPORT_STEP_TASK = 'runImportStep';
+export const IMPORT_STEP_TASK = 'run_import_step';
 
 const MAX_RESUME_COUNT = 10;
 

@@ -8,7 +8,7 @@ import {
   isInviteCodeTaken,
   updateInviteCode,
 } from '../repositories/organizationRepository.js';
-import { assertRole } from './membershipAccess.js';
+import { assertManager } from './membershipAccess.js';
 import { lockExistingUser, runMemberWrite } from './membershipWrites.js';
 import { hideInviteCode } from './organizationService.js';
 import { runOrganizationWrite } from './organizationWrite.js';
@@ -37,7 +37,7 @@ function saveInvite(write, invite) {
 
 export function createInviteCode(dependencies, requestMembership) {
   return runMemberWrite(dependencies, requestMembership, async (write, actor) => {
-    assertRole(actor, ['owner', 'manager']);
+    assertManager(actor);
     const invite = {
       inviteCode: await generateUnusedInviteCode(write.client),
       inviteExpiresAt: addHours(write.now, INVITE_CODE_TTL_HOURS),

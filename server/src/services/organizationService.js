@@ -10,7 +10,7 @@ import {
   insertOrganization,
   listUserOrganizations,
 } from '../repositories/organizationRepository.js';
-import { assertRole } from './membershipAccess.js';
+import { assertOwner } from './membershipAccess.js';
 import { lockExistingUser, removeMember, runMemberWrite } from './membershipWrites.js';
 import { runOrganizationWrite } from './organizationWrite.js';
 import { saveRecords } from './workingSetService.js';
@@ -82,7 +82,7 @@ export async function removeOrganization({ realtime }, write) {
 
 export function deleteOrganization(dependencies, requestMembership) {
   return runMemberWrite(dependencies, requestMembership, async (write, actor) => {
-    assertRole(actor, ['owner']);
+    assertOwner(actor);
     await removeOrganization(dependencies, write);
   });
 }

@@ -4,7 +4,7 @@ import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 
 const ISO_TIME_PATTERN =
-  /^(?<dateTime>\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d)?)(\.(?<decimals>\d{1,9}))?(?<offset>Z|[+-]\d\d:\d\d)$/;
+  /^(?<date>\d{4}-\d\d-\d\d)(T(?<time>\d\d:\d\d(:\d\d)?)(\.(?<decimals>\d{1,9}))?(?<offset>Z|[+-]\d\d(:?\d\d)?)?)?$/;
 const SUPPORTED_INTERVAL = { start: 0, end: Date.UTC(9999, 0, 1) };
 const DECIMAL_COUNT = 6;
 const MICROSECONDS_PER_SECOND = 1_000_000;
@@ -21,19 +21,19 @@ export function formatSyncTimestamp(epochMicroseconds) {
   );
 }
 
-/** Returns the sync timestamp of an ISO time with an offset, or null for any other text. */
+/** Returns the sync timestamp of an ISO 8601 time, or null for other text. The default zone is UTC. */
 export function parseSyncTimestamp(text) {
   const match = ISO_TIME_PATTERN.exec(text);
   if (!match) {
     return null;
   }
-  const { dateTime, decimals = '', offset } = match.groups;
-  const date = parseISO(dateTime + offset);
-  if (!isValid(date)) {
+  const { date, time = '00:00', decimals = '', offset = 'Z' } = match.groups;
+  const wholeSecondDate = parseISO(`${date}T${time}${offset}`);
+  if (!isValid(wholeSecondDate)) {
     return null;
   }
   return joinTimestamp(
-    clamp(date, SUPPORTED_INTERVAL),
+    clamp(wholeSecondDate, SUPPORTED_INTERVAL),
     decimals.padEnd(DECIMAL_COUNT, '0').slice(0, DECIMAL_COUNT),
   );
 }

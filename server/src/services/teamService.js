@@ -3,7 +3,7 @@ import { ApiError } from '../apiError.js';
 import { findMembershipById } from '../repositories/membershipRepository.js';
 import { updateOwner } from '../repositories/organizationRepository.js';
 import { revokeInviteCode } from './inviteService.js';
-import { assertRole } from './membershipAccess.js';
+import { assertOwner } from './membershipAccess.js';
 import { runMemberWrite, saveMembership } from './membershipWrites.js';
 
 async function getMember({ client, orgId }, membershipId) {
@@ -37,7 +37,7 @@ export function changeMember(dependencies, requestMembership, { membershipId, ro
 /** The previous owner becomes a manager. Returns the organization. */
 export function transferOwnership(dependencies, requestMembership, membershipId) {
   return runMemberWrite(dependencies, requestMembership, async (write, actor) => {
-    assertRole(actor, ['owner']);
+    assertOwner(actor);
     const member = await getMember(write, membershipId);
     if (member.id === actor.id) {
       throw new ApiError(403, 'forbidden', 'membershipId must not be that of the owner');

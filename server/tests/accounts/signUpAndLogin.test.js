@@ -43,6 +43,12 @@ describe('POST /auth/signup', () => {
     assert.equal(body.user.displayName, 'meera');
   });
 
+  test('limits the default displayName to 120 characters', async () => {
+    const { body } = await signUp({ email: `${'a'.repeat(200)}@example.com` });
+
+    assert.equal(body.user.displayName.length, 120);
+  });
+
   test('rejects an email that differs from an existing one in case only', async () => {
     const { email } = await createTestAccount(server);
 

@@ -25,6 +25,7 @@ before(async () => {
     deactivatedMember: otherAgent,
     departedMember,
     foreignOwner: { ...(await createTestOwner(server)), orgId },
+    ownerWithUnknownOrgId: { ...owner, orgId: '11111111-1111-1111-1111-111111111111' },
     anonymousUser: { orgId },
   };
 });
@@ -43,12 +44,13 @@ const EXPECTED_RESPONSES = [
   ['deactivatedMember', 403, 'membership_deactivated'],
   ['departedMember', 403, 'membership_not_found'],
   ['foreignOwner', 403, 'membership_not_found'],
+  ['ownerWithUnknownOrgId', 403, 'membership_not_found'],
   ['anonymousUser', 401, 'invalid_token'],
 ];
 
 for (const [actorName, expectedStatus, expectedCode] of EXPECTED_RESPONSES) {
   for (const [method, path, body] of ENDPOINTS) {
-    test(`${method} ${path} answers ${actorName} with ${expectedStatus}`, async () => {
+    test(`${method} ${path} responds to ${actorName} with ${expectedStatus}`, async () => {
       const response = await server.request(method, path, actors[actorName]).send(body);
 
       assert.deepEqual(

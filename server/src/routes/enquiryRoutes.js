@@ -45,7 +45,7 @@ const allowEmbedding = [
 ];
 
 /** The public routes. A browser's requests get pages, also for errors; all others get JSON. */
-export function createCaptureRoutes(dependencies) {
+export function createEnquiryRoutes(dependencies) {
   const controller = createEnquiryController(dependencies);
   const parseForm = [urlencoded({ limit: MAX_BODY_BYTES }), parseMultipartForm];
   const renderErrorPage = [controller.handleUnknownToken, createPageErrorHandler(dependencies)];
