@@ -8,8 +8,8 @@ import {
   refreshSession,
 } from '../support/accounts.js';
 import { assertApiError } from '../support/assertApiError.js';
+import { pullPage } from '../support/syncClient.js';
 import { startTestServer } from '../support/testServer.js';
-import { pullChanges } from './helpers.js';
 
 let server;
 before(async () => {
@@ -42,12 +42,12 @@ describe('PATCH /account', () => {
   test("syncs the new name in each of the user's organizations", async () => {
     const { owner, agent } = await createTestTeam(server);
     const readers = [owner, await createTestOwner(server, { account: agent })];
-    const previousPulls = await Promise.all(readers.map(reader => pullChanges(server, reader)));
+    const previousPulls = await Promise.all(readers.map(reader => pullPage(server, reader)));
 
     await renameAccount(agent, 'Arjun Mehta');
 
     const pulls = await Promise.all(
-      readers.map((reader, index) => pullChanges(server, reader, previousPulls[index])),
+      readers.map((reader, index) => pullPage(server, reader, previousPulls[index])),
     );
     assert.deepEqual(
       pulls.map(({ changes }) => changes.membership[0].displayName),

@@ -11,8 +11,9 @@ import {
 } from '../support/accounts.js';
 import { assertApiError } from '../support/assertApiError.js';
 import { readTableChecksums } from '../support/databaseSnapshot.js';
+import { submitForm } from '../support/pageClient.js';
+import { pullPage } from '../support/syncClient.js';
 import { startTestServer } from '../support/testServer.js';
-import { pullChanges, submitForm } from './helpers.js';
 
 let server;
 before(async () => {
@@ -49,11 +50,11 @@ describe('DELETE /account', () => {
   test('syncs a departed membership that keeps the name and drops the email', async () => {
     const { owner, agent } = await createTestTeam(server);
     await changeMember(server, owner, agent, { active: false });
-    const previousPull = await pullChanges(server, owner);
+    const previousPull = await pullPage(server, owner);
 
     await deleteAccount(agent);
 
-    const { changes } = await pullChanges(server, owner, previousPull);
+    const { changes } = await pullPage(server, owner, previousPull);
     const [{ displayName, email, departed }] = changes.membership;
     assert.deepEqual([displayName, email, departed], ['Arjun Shah', null, true]);
   });

@@ -1,4 +1,3 @@
-import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import fc from 'fast-check';
 import {
@@ -8,15 +7,14 @@ import {
   createTestOwner,
   TEST_PASSWORD,
 } from '../support/accounts.js';
-import { readTableChecksums } from '../support/databaseSnapshot.js';
+import { assertInputsAreHandled } from '../support/fuzzAssertions.js';
 import {
   createInvalidFormArbitrary,
   createInvalidJsonArbitrary,
-  FUZZ_PARAMETERS,
   invalidTextArbitrary,
 } from '../support/invalidInput.js';
+import { requestResetToken, submitForm } from '../support/pageClient.js';
 import { startTestServer } from '../support/testServer.js';
-import { requestResetToken, submitForm } from './helpers.js';
 
 let server;
 before(async () => {
@@ -53,29 +51,12 @@ async function createFixture() {
   return { owner, agent: await createTestMember(server, owner) };
 }
 
-/** Asserts that no input causes a 5xx status, and that a refused request writes nothing. */
-async function assertHandlesInput(inputArbitrary, sendRequest) {
-  const property = fc.asyncProperty(inputArbitrary, async input => {
-    // A 429 response would hide the code behind the rate limit.
-    await server.pool.query('DELETE FROM rate_limits');
-    const previousChecksums = await readTableChecksums(server.pool);
-
-    const { status } = await sendRequest(input);
-
-    assert.ok(status < 500, `status must be below 500, received ${status}`);
-    if (status >= 400) {
-      assert.deepEqual(await readTableChecksums(server.pool), previousChecksums);
-    }
-  });
-  await fc.assert(property, FUZZ_PARAMETERS);
-}
-
 for (const [endpoint, buildBody] of Object.entries(JSON_ENDPOINTS)) {
   test(`${endpoint} handles any body`, async () => {
     const fixture = await createFixture();
     const [method, path] = endpoint.replace(':id', fixture.agent.membership.id).split(' ');
 
-    await assertHandlesInput(createInvalidJsonArbitrary(buildBody(fixture)), body =>
+    await assertInputsAreHandled(server, createInvalidJsonArbitrary(buildBody(fixture)), body =>
       server.request(method, path, fixture.owner).type('json').send(body),
     );
   });
@@ -88,7 +69,7 @@ test('PATCH /memberships/:id handles any id', async () => {
     fc.constantFrom('%', '%ED%A0%80'),
   );
 
-  await assertHandlesInput(idArbitrary, id =>
+  await assertInputsAreHandled(server, idArbitrary, id =>
     server.request('PATCH', `/memberships/${id}`, owner).send({ active: false }),
   );
 });
@@ -98,7 +79,7 @@ for (const headerName of ['Authorization', 'X-Org-Id', 'Content-Type', 'Content-
     const owner = await createTestOwner(server);
     const prefixArbitrary = fc.constantFrom('', 'Bearer ', 'application/json; charset=', 'gzip');
 
-    await assertHandlesInput(fc.tuple(prefixArbitrary, fc.string()), parts =>
+    await assertInputsAreHandled(server, fc.tuple(prefixArbitrary, fc.string()), parts =>
       server
         .request('POST', '/invite-codes', owner)
         .type('json')
@@ -119,7 +100,7 @@ for (const path of [
   test(`GET ${path} handles any query`, async () => {
     const account = await createTestAccount(server);
 
-    await assertHandlesInput(createInvalidFormArbitrary({ token: 'unknown' }), query =>
+    await assertInputsAreHandled(server, createInvalidFormArbitrary({ token: 'unknown' }), query =>
       server.request('GET', `${path}?${query}`, account),
     );
   });
@@ -129,13 +110,17 @@ test('POST /reset-password handles any form', async () => {
   const account = await createTestAccount(server);
   let token = await requestResetToken(server, account);
 
-  await assertHandlesInput(createInvalidFormArbitrary({ password: TEST_PASSWORD }), async form => {
-    const response = await submitForm(server, '/reset-password', `token=${token}&${form}`);
-    if (response.ok) {
-      token = await requestResetToken(server, account);
-    }
-    return response;
-  });
+  await assertInputsAreHandled(
+    server,
+    createInvalidFormArbitrary({ password: TEST_PASSWORD }),
+    async form => {
+      const response = await submitForm(server, '/reset-password', `token=${token}&${form}`);
+      if (response.ok) {
+        token = await requestResetToken(server, account);
+      }
+      return response;
+    },
+  );
 });
 
 test('POST /delete-account handles any form', async () => {
@@ -145,5 +130,7 @@ test('POST /delete-account handles any form', async () => {
     password: owner.password,
   });
 
-  await assertHandlesInput(formArbitrary, form => submitForm(server, '/delete-account', form));
+  await assertInputsAreHandled(server, formArbitrary, form =>
+    submitForm(server, '/delete-account', form),
+  );
 });

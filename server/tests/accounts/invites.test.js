@@ -9,8 +9,8 @@ import {
   joinOrganization,
 } from '../support/accounts.js';
 import { assertApiError } from '../support/assertApiError.js';
+import { pullPage } from '../support/syncClient.js';
 import { startTestServer } from '../support/testServer.js';
-import { pullChanges } from './helpers.js';
 
 let server;
 before(async () => {
@@ -54,11 +54,11 @@ describe('POST /invite-codes', () => {
 
   test('syncs the code to a manager', async () => {
     const { owner, manager } = await createTestTeam(server);
-    const previousPull = await pullChanges(server, manager);
+    const previousPull = await pullPage(server, manager);
 
     const inviteCode = await createInviteCode(server, owner);
 
-    const { changes } = await pullChanges(server, manager, previousPull);
+    const { changes } = await pullPage(server, manager, previousPull);
     assert.equal(changes.organization[0].inviteCode, inviteCode);
   });
 });

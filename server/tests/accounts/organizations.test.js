@@ -9,8 +9,8 @@ import {
   createTestTeam,
 } from '../support/accounts.js';
 import { assertApiError } from '../support/assertApiError.js';
+import { pullPage } from '../support/syncClient.js';
 import { startTestServer } from '../support/testServer.js';
-import { pullChanges } from './helpers.js';
 
 let server;
 before(async () => {
@@ -63,7 +63,7 @@ describe('POST /organizations', () => {
   test('adds the default templates', async () => {
     const owner = await createTestOwner(server);
 
-    const { changes } = await pullChanges(server, owner);
+    const { changes } = await pullPage(server, owner);
 
     assert.deepEqual(
       changes.template.map(({ title, body }) => ({ title, body })),
@@ -118,11 +118,11 @@ describe('GET /organizations', () => {
 describe('POST /organization/leave', () => {
   test('syncs a departed membership that keeps the name and drops the email', async () => {
     const { owner, agent } = await createTestTeam(server);
-    const previousPull = await pullChanges(server, owner);
+    const previousPull = await pullPage(server, owner);
 
     await server.request('POST', '/organization/leave', agent);
 
-    const { changes } = await pullChanges(server, owner, previousPull);
+    const { changes } = await pullPage(server, owner, previousPull);
     assert.deepEqual(changes.membership, [
       { ...agent.membership, active: false, departed: true, email: null },
     ]);

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import { createTestAccount, createTestEmail, logIn, refreshSession } from '../support/accounts.js';
 import { assertApiError } from '../support/assertApiError.js';
+import { requestResetToken, submitForm } from '../support/pageClient.js';
 import { startTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
-import { requestResetToken, submitForm } from './helpers.js';
 
 let server;
 before(async () => {
@@ -40,7 +40,7 @@ async function listResetJobs() {
 }
 
 describe('POST /auth/reset', () => {
-  test('answers alike for a known and an unknown email', async () => {
+  test('gives the same response for a known and an unknown email', async () => {
     const { email } = await createTestAccount(server);
 
     const responses = await Promise.all([requestReset(email), requestReset(createTestEmail())]);
@@ -123,7 +123,7 @@ describe('the reset page', () => {
     ['59 minutes', 200],
     ['60 minutes', 410],
   ]) {
-    test(`answers ${expectedStatus} for a link that is ${age} old`, async () => {
+    test(`responds with ${expectedStatus} for a link that is ${age} old`, async () => {
       const { account, token } = await createAccountWithResetToken();
       await server.pool.query(
         'UPDATE password_reset_tokens SET expires_at = expires_at - $2::interval WHERE user_id = $1',

@@ -9,8 +9,8 @@ import {
   logIn,
 } from '../support/accounts.js';
 import { assertApiError } from '../support/assertApiError.js';
+import { submitForm } from '../support/pageClient.js';
 import { startTestServer } from '../support/testServer.js';
-import { submitForm } from './helpers.js';
 
 let server;
 before(async () => {
@@ -40,7 +40,7 @@ test('refuses the correct password after 10 failed logins', async () => {
   assertApiError(await logInFrom('192.0.2.1', account), 429, 'rate_limited');
 });
 
-test('says when to retry', async () => {
+test('sets Retry-After', async () => {
   const account = await createTestAccount(server);
   await repeatRequest(10, () => failLogin('192.0.2.2', account));
 

@@ -106,7 +106,7 @@ describe('POST /auth/refresh', () => {
     ['59 days', 200],
     ['60 days', 401],
   ]) {
-    test(`answers ${expectedStatus} for a token that is ${age} old`, async () => {
+    test(`responds with ${expectedStatus} for a token that is ${age} old`, async () => {
       const account = await createTestAccount(server);
       await ageRefreshToken(account, age);
 
@@ -136,7 +136,7 @@ describe('POST /auth/logout', () => {
     assertApiError(await server.request('GET', '/account', account), 401, 'invalid_token');
   });
 
-  test('answers 204 for an unknown token', async () => {
+  test('responds with 204 for an unknown token', async () => {
     await logOut({ refreshToken: 'unknown' }).expect(204);
   });
 });

@@ -1,7 +1,5 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
 import { after, before, describe, test } from 'node:test';
-import { io } from 'socket.io-client';
 import { runMemberWrite, saveMembership } from '../../src/services/membershipWrites.js';
 import {
   changeMember,
@@ -10,9 +8,10 @@ import {
   createTestTeam,
 } from '../support/accounts.js';
 import { assertApiError } from '../support/assertApiError.js';
+import { pullPage } from '../support/syncClient.js';
 import { startTestServer } from '../support/testServer.js';
+import { connectTestSocket } from '../support/testSocket.js';
 import { waitUntil } from '../support/waitUntil.js';
-import { pullChanges } from './helpers.js';
 
 let server;
 before(async () => {
@@ -27,7 +26,7 @@ function transferOwnership(owner, member) {
 }
 
 async function readRolesByName(member) {
-  const { changes } = await pullChanges(server, member);
+  const { changes } = await pullPage(server, member);
   return Object.fromEntries(changes.membership.map(({ displayName, role }) => [displayName, role]));
 }
 
@@ -42,21 +41,21 @@ describe('PATCH /memberships/:id', () => {
 
   test("resets the member's next pull after a role change", async () => {
     const { owner, manager } = await createTestTeam(server);
-    const previousPull = await pullChanges(server, manager);
+    const previousPull = await pullPage(server, manager);
 
     await changeMember(server, owner, manager, { role: 'agent' });
 
-    const { resetReason } = await pullChanges(server, manager, previousPull);
+    const { resetReason } = await pullPage(server, manager, previousPull);
     assert.equal(resetReason, 'role_changed');
   });
 
   test('does not reset the pull when the role stays the same', async () => {
     const { owner, agent } = await createTestTeam(server);
-    const previousPull = await pullChanges(server, agent);
+    const previousPull = await pullPage(server, agent);
 
     await changeMember(server, owner, agent, { role: 'agent' }).expect(200);
 
-    const { resetReason } = await pullChanges(server, agent, previousPull);
+    const { resetReason } = await pullPage(server, agent, previousPull);
     assert.equal(resetReason, null);
   });
 
@@ -150,16 +149,13 @@ describe("a member's open socket", () => {
     'the organization is deleted': ({ owner }) => server.request('DELETE', '/organization', owner),
   };
   for (const [description, revokeAccess] of Object.entries(revocations)) {
-    test(`is disconnected when ${description}`, { timeout: 30_000 }, async context => {
+    test(`is disconnected when ${description}`, async context => {
       const team = await createTestTeam(server);
-      const auth = { token: team.agent.accessToken, orgId: team.orgId };
-      const socket = io(server.url, { auth, forceNew: true, transports: ['websocket'] });
-      context.after(() => socket.close());
-      await once(socket, 'connect');
+      const socket = await connectTestSocket(context, server, team.agent);
 
-      const [[reason]] = await Promise.all([once(socket, 'disconnect'), revokeAccess(team)]);
+      await revokeAccess(team);
 
-      assert.equal(reason, 'io server disconnect');
+      assert.equal(await socket.waitForEvent('disconnect'), 'io server disconnect');
     });
   }
 });

@@ -1,15 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
-import {
-  createCaptureToken,
-  listAlertTitles,
-  pullActiveLeads,
-  pullRecords,
-  pushRecord,
-  startIntakeServer,
-} from '../imports/intakeHelpers.js';
 import { changeMember, createTestTeam } from '../support/accounts.js';
 import { assertApiError } from '../support/assertApiError.js';
+import { createCaptureToken } from '../support/captureClient.js';
+import { listAlertTitles } from '../support/pushClient.js';
+import { createLead, pullActiveLeads, pullRecords } from '../support/syncClient.js';
+import { startTestServer } from '../support/testServer.js';
 
 const ENQUIRY = {
   name: 'Asha Verma',
@@ -22,10 +18,9 @@ let server;
 let team;
 
 before(async () => {
-  server = await startIntakeServer();
+  server = await startTestServer();
 });
 beforeEach(async () => {
-  await server.pool.query('DELETE FROM rate_limits');
   team = await createTestTeam(server);
 });
 after(() => server.close());
@@ -43,7 +38,7 @@ function sendEnquiry({ path }, overrides) {
 }
 
 function createKnownLead(values) {
-  return pushRecord(server, team.agent, 'lead', {
+  return createLead(server, team.agent, {
     name: 'Mrs Verma',
     phone: '+919800000001',
     ...values,

@@ -1,18 +1,16 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
-import {
-  createCaptureToken,
-  pullActiveLeads,
-  startIntakeServer,
-} from '../imports/intakeHelpers.js';
 import { createTestOwner } from '../support/accounts.js';
+import { createCaptureToken } from '../support/captureClient.js';
+import { pullActiveLeads } from '../support/syncClient.js';
+import { startTestServer } from '../support/testServer.js';
 
 let server;
 let owner;
 let path;
 
 before(async () => {
-  server = await startIntakeServer();
+  server = await startTestServer();
 });
 beforeEach(async () => {
   owner = await createTestOwner(server, { name: 'Rao & <Sons>' });

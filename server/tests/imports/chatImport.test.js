@@ -2,14 +2,10 @@ import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
 import { createTestTeam } from '../support/accounts.js';
 import { assertApiError } from '../support/assertApiError.js';
+import { uploadFile } from '../support/importClient.js';
+import { createLead, pullActiveLeads, pullRecords, saveRecord } from '../support/syncClient.js';
+import { startTestServer } from '../support/testServer.js';
 import { buildTextFile } from './fixtureFiles.js';
-import {
-  pullActiveLeads,
-  pullRecords,
-  pushRecord,
-  startIntakeServer,
-  uploadFile,
-} from './intakeHelpers.js';
 
 const CHAT_LINES = [
   '13/04/26, 9:00 am - Asha Verma: Price for 3 kW?',
@@ -22,17 +18,12 @@ let server;
 let team;
 
 before(async () => {
-  server = await startIntakeServer();
+  server = await startTestServer();
 });
 beforeEach(async () => {
-  await server.pool.query('DELETE FROM rate_limits');
   team = await createTestTeam(server);
 });
 after(() => server.close());
-
-function createLead() {
-  return pushRecord(server, team.agent, 'lead', { name: 'Asha Verma', phone: '+919800000001' });
-}
 
 function importChat(leadId, lines, options) {
   return uploadFile(server, team.agent, {
@@ -43,7 +34,7 @@ function importChat(leadId, lines, options) {
 }
 
 test('previews the senders with their message counts', async () => {
-  const path = `/leads/${await createLead()}/chat-imports/preview`;
+  const path = `/leads/${await createLead(server, team.agent)}/chat-imports/preview`;
 
   const { body } = await uploadFile(server, team.agent, {
     path,
@@ -57,7 +48,7 @@ test('previews the senders with their message counts', async () => {
 });
 
 test("logs the messages in order, at their times in the device's zone", async () => {
-  await importChat(await createLead(), CHAT_LINES).expect(200);
+  await importChat(await createLead(server, team.agent), CHAT_LINES).expect(200);
 
   const messages = await pullRecords(server, team.agent, 'message');
   assert.deepEqual(
@@ -71,14 +62,14 @@ test("logs the messages in order, at their times in the device's zone", async ()
 });
 
 test("updates the lead's lastContactAt", async () => {
-  await importChat(await createLead(), CHAT_LINES).expect(200);
+  await importChat(await createLead(server, team.agent), CHAT_LINES).expect(200);
 
   const [lead] = await pullActiveLeads(server, team.agent);
   assert.equal(lead.lastContactAt, '2026-04-13T05:10:00.001Z');
 });
 
 test('adds only the two new messages of a later export', async () => {
-  const leadId = await createLead();
+  const leadId = await createLead(server, team.agent);
   await importChat(leadId, CHAT_LINES).expect(200);
 
   const { body } = await importChat(leadId, [
@@ -91,8 +82,8 @@ test('adds only the two new messages of a later export', async () => {
 });
 
 test('skips a message that was logged through "Sent?" three minutes later', async () => {
-  const leadId = await createLead();
-  await pushRecord(server, team.agent, 'message', {
+  const leadId = await createLead(server, team.agent);
+  await saveRecord(server, team.agent, 'message', {
     leadId,
     body: 'Hi Asha',
     at: '2026-04-13T05:13:20.000Z',
@@ -104,7 +95,7 @@ test('skips a message that was logged through "Sent?" three minutes later', asyn
 });
 
 test('logs each message once for two simultaneous requests', async () => {
-  const leadId = await createLead();
+  const leadId = await createLead(server, team.agent);
 
   await Promise.all([importChat(leadId, CHAT_LINES), importChat(leadId, CHAT_LINES)]);
 
@@ -112,13 +103,17 @@ test('logs each message once for two simultaneous requests', async () => {
 });
 
 test('imports a chat in which the user has not written', async () => {
-  const { body } = await importChat(await createLead(), [CHAT_LINES[0]], { ownSender: null });
+  const { body } = await importChat(await createLead(server, team.agent), [CHAT_LINES[0]], {
+    ownSender: null,
+  });
 
   assert.equal(body.importedCount, 1);
 });
 
 test("leaves out a group's other participants", async () => {
-  const { body } = await importChat(await createLead(), GROUP_LINES, { leadSender: 'Asha Verma' });
+  const { body } = await importChat(await createLead(server, team.agent), GROUP_LINES, {
+    leadSender: 'Asha Verma',
+  });
 
   assert.equal(body.importedCount, 3);
 });
@@ -131,8 +126,8 @@ const REJECTED_CHATS = [
 ];
 
 for (const [code, lines] of REJECTED_CHATS) {
-  test(`answers ${code} and logs nothing`, async () => {
-    const response = await importChat(await createLead(), lines);
+  test(`responds with ${code} and logs nothing`, async () => {
+    const response = await importChat(await createLead(server, team.agent), lines);
 
     assertApiError(response, 422, code);
     assert.deepEqual(await pullRecords(server, team.agent, 'message'), []);

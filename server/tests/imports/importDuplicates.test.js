@@ -1,14 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
 import { createTestTeam } from '../support/accounts.js';
+import { completeImport, uploadFile } from '../support/importClient.js';
+import { createLead, pullActiveLeads } from '../support/syncClient.js';
+import { startTestServer } from '../support/testServer.js';
 import { buildTextFile } from './fixtureFiles.js';
-import {
-  completeImport,
-  pullActiveLeads,
-  pushRecord,
-  startIntakeServer,
-  uploadFile,
-} from './intakeHelpers.js';
 
 const FILE = buildTextFile(
   'Name,Phone',
@@ -23,16 +19,15 @@ let server;
 let team;
 
 before(async () => {
-  server = await startIntakeServer();
+  server = await startTestServer();
 });
 beforeEach(async () => {
-  await server.pool.query('DELETE FROM rate_limits');
   team = await createTestTeam(server);
 });
 after(() => server.close());
 
 function createExistingLead() {
-  return pushRecord(server, team.otherAgent, 'lead', {
+  return createLead(server, team.otherAgent, {
     name: 'Asha Verma',
     phone: '+919800000001',
   });

@@ -3,17 +3,18 @@ import { after, before, beforeEach, test } from 'node:test';
 import { deleteExpiredImportData } from '../../src/services/importJobService.js';
 import { createTestTeam } from '../support/accounts.js';
 import { assertApiError } from '../support/assertApiError.js';
+import { completeImport, uploadFile } from '../support/importClient.js';
+import { pullActiveLeads } from '../support/syncClient.js';
+import { startTestServer } from '../support/testServer.js';
 import { buildLeadFile, buildTextFile, buildWorkbook } from './fixtureFiles.js';
-import { completeImport, pullActiveLeads, startIntakeServer, uploadFile } from './intakeHelpers.js';
 
 let server;
 let team;
 
 before(async () => {
-  server = await startIntakeServer();
+  server = await startTestServer();
 });
 beforeEach(async () => {
-  await server.pool.query('DELETE FROM rate_limits');
   team = await createTestTeam(server);
 });
 after(() => server.close());
@@ -90,7 +91,7 @@ const REJECTED_UPLOADS = [
 ];
 
 for (const [status, code, upload] of REJECTED_UPLOADS) {
-  test(`answers ${code} and stores nothing`, async () => {
+  test(`responds with ${code} and stores nothing`, async () => {
     const response = await uploadFile(server, team.owner, upload);
 
     assertApiError(response, status, code);

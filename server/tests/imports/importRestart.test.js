@@ -5,15 +5,12 @@ import { createTemporaryDatabase } from '../../../dev/database/createTemporaryDa
 import { resumeStalledImports } from '../../src/services/importJobService.js';
 import { createTestTeam } from '../support/accounts.js';
 import { assertApiError } from '../support/assertApiError.js';
+import { startImport, waitForImportStatus } from '../support/importClient.js';
+import { listAlertTitles } from '../support/pushClient.js';
+import { startServerProcess } from '../support/startServerProcess.js';
+import { startTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { buildLeadFile } from './fixtureFiles.js';
-import {
-  listAlertTitles,
-  startImport,
-  startIntakeServer,
-  waitForImportStatus,
-} from './intakeHelpers.js';
-import { startServerProcess } from './startServerProcess.js';
 
 // Blocks the second batch after it has written its leads, until this connection closes.
 const BLOCK_SECOND_BATCH = `
@@ -46,7 +43,7 @@ beforeEach(async () => {
     await firstServer.killProcess();
     await client.end();
   }
-  server = await startIntakeServer({ databaseUrl: database.url });
+  server = await startTestServer({ databaseUrl: database.url });
 });
 
 afterEach(async () => {

@@ -1,15 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
 import { createTestTeam } from '../support/accounts.js';
+import { completeImport, completeUndo } from '../support/importClient.js';
+import { pullActiveLeads, pullRecords, saveRecord } from '../support/syncClient.js';
+import { startTestServer } from '../support/testServer.js';
 import { buildLeadFile, buildTextFile } from './fixtureFiles.js';
-import {
-  completeImport,
-  completeUndo,
-  pullActiveLeads,
-  pullRecords,
-  pushRecord,
-  startIntakeServer,
-} from './intakeHelpers.js';
 
 const FILE = buildTextFile(
   'Name,Phone,Next follow-up',
@@ -21,10 +16,9 @@ let server;
 let team;
 
 before(async () => {
-  server = await startIntakeServer();
+  server = await startTestServer();
 });
 beforeEach(async () => {
-  await server.pool.query('DELETE FROM rate_limits');
   team = await createTestTeam(server);
 });
 after(() => server.close());
@@ -58,7 +52,7 @@ for (const [entity, buildValues] of Object.entries(EDITS_BY_ENTITY)) {
   test(`keeps a lead whose ${entity} was written after the import`, async () => {
     const { id } = await completeImport(server, team.owner, FILE);
     const [followUp] = await pullRecords(server, team.owner, 'followUp');
-    await pushRecord(server, team.manager, entity, buildValues(followUp));
+    await saveRecord(server, team.manager, entity, buildValues(followUp));
 
     const leadImport = await completeUndo(server, team.owner, id);
 
@@ -80,7 +74,7 @@ test('keeps the stored leads that the import skipped', async () => {
   assert.equal((await pullActiveLeads(server, team.owner)).length, 2);
 });
 
-test('attributes the deletions to the member who asked for the undo', async () => {
+test('attributes the deletions to the member who requested the undo', async () => {
   const { id } = await completeImport(server, team.agent, FILE);
 
   await completeUndo(server, team.manager, id);

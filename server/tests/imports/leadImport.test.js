@@ -2,26 +2,19 @@ import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
 import { createTestTeam } from '../support/accounts.js';
 import { assertApiError } from '../support/assertApiError.js';
+import { completeImport, uploadFile, waitForImportStatus } from '../support/importClient.js';
+import { listAlertTitles } from '../support/pushClient.js';
+import { pullActiveLeads, pullRecords, saveRecord } from '../support/syncClient.js';
+import { startTestServer } from '../support/testServer.js';
 import { buildDateCell, buildLeadFile, buildTextFile, buildWorkbook } from './fixtureFiles.js';
-import {
-  completeImport,
-  listAlertTitles,
-  pullActiveLeads,
-  pullRecords,
-  pushRecord,
-  startIntakeServer,
-  uploadFile,
-  waitForImportStatus,
-} from './intakeHelpers.js';
 
 let server;
 let team;
 
 before(async () => {
-  server = await startIntakeServer();
+  server = await startTestServer();
 });
 beforeEach(async () => {
-  await server.pool.query('DELETE FROM rate_limits');
   team = await createTestTeam(server);
 });
 after(() => server.close());
@@ -112,7 +105,7 @@ test('creates a follow-up that reminds only the assignee', async () => {
 });
 
 test('applies the chosen source and tags', async () => {
-  const tagId = await pushRecord(server, team.owner, 'tag', { name: 'Expo' });
+  const tagId = await saveRecord(server, team.owner, 'tag', { name: 'Expo' });
 
   await completeImport(server, team.owner, buildLeadFile(1), {
     source: 'referral',

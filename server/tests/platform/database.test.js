@@ -96,7 +96,7 @@ describe('during a database outage', () => {
     return { server, account };
   }
 
-  test('GET /health answers 503', async context => {
+  test('GET /health responds with 503', async context => {
     const { server } = await startServerInOutage(context);
 
     assertApiError(await server.request('GET', '/health'), 503, 'service_unavailable');

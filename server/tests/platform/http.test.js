@@ -99,7 +99,7 @@ test('serves the fonts that the style sheet names', async () => {
   );
 });
 
-test('close() answers a request that is in progress', async () => {
+test('close() completes a request that is in progress', async () => {
   const closingServer = await startTestServer({ databaseUrl: server.databaseUrl });
   const request = http.request(`${closingServer.url}/auth/signup`, {
     method: 'POST',

@@ -7,25 +7,16 @@ import https from 'node:https';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { simpleParser } from 'mailparser';
 import selfsigned from 'selfsigned';
-import { SMTPServer } from 'smtp-server';
 import supertest from 'supertest';
+import { startMailReceiver } from '../../../dev/backend/mailReceiver.js';
 import { createTemporaryDatabase } from '../../../dev/database/createTemporaryDatabase.js';
 import { createTestEmail, TEST_PASSWORD } from '../support/accounts.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 const ENTRY_POINT_PATH = fileURLToPath(new URL('../../index.js', import.meta.url));
 
-const receivedMessages = [];
-const smtpServer = new SMTPServer({
-  disabledCommands: ['AUTH', 'STARTTLS'],
-  disableReverseLookup: true,
-  async onData(stream, session, callback) {
-    receivedMessages.push(await simpleParser(stream));
-    callback();
-  },
-});
+let mailReceiver;
 let certificate;
 let tlsDirectory;
 let database;
@@ -38,12 +29,12 @@ before(async () => {
   tlsDirectory = await mkdtemp(join(tmpdir(), 'leadlark-tls-'));
   await writeFile(join(tlsDirectory, 'certificate.pem'), certificate.cert);
   await writeFile(join(tlsDirectory, 'key.pem'), certificate.private);
-  await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
+  mailReceiver = await startMailReceiver();
   database = await createTemporaryDatabase();
 });
 
 after(async () => {
-  smtpServer.close();
+  await mailReceiver.close();
   await rm(tlsDirectory, { recursive: true });
   await database.drop();
 });
@@ -54,7 +45,7 @@ function spawnServer(context, overrides) {
       DATABASE_URL: database.url,
       PUBLIC_URL: 'https://crm.example.com',
       JWT_SECRET: 'x'.repeat(32),
-      SMTP_URL: `smtp://127.0.0.1:${smtpServer.server.address().port}`,
+      SMTP_URL: mailReceiver.url,
       MAIL_FROM: 'Leadlark <support@example.com>',
       TLS_CERT_FILE: join(tlsDirectory, 'certificate.pem'),
       TLS_KEY_FILE: join(tlsDirectory, 'key.pem'),
@@ -86,11 +77,11 @@ test('serves TLS and emails a reset link through SMTP', async context => {
 
   await client.post('/auth/reset').send({ email });
 
-  const message = await waitUntil(() => receivedMessages.find(({ to }) => to.text === email));
+  const message = await waitUntil(() => mailReceiver.messages.find(({ to }) => to === email));
   assert.match(message.text, /^https:\/\/crm\.example\.com\/reset-password\?token=[\w-]{43}$/m);
 });
 
-test('answers a request in progress after SIGTERM, then exits with 0', async context => {
+test('completes a request in progress after SIGTERM, then exits with 0', async context => {
   const { child, exitCode, getOutput, waitForUrl } = spawnServer(context);
   const request = https.request(`${await waitForUrl()}/auth/signup`, {
     method: 'POST',

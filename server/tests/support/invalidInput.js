@@ -1,11 +1,5 @@
 import fc from 'fast-check';
 
-/** A fixed seed keeps CI repeatable. Set FUZZ_SEED and FUZZ_RUNS to explore further. */
-export const FUZZ_PARAMETERS = {
-  seed: Number(process.env.FUZZ_SEED ?? 20_270_107),
-  numRuns: Number(process.env.FUZZ_RUNS ?? 60),
-};
-
 const specialTextArbitrary = fc.constantFrom(
   '',
   ' ',
@@ -44,7 +38,7 @@ export const extremeValueArbitrary = fc.constantFrom(
 
 const prototypeKeyArbitrary = fc.constantFrom('__proto__', 'constructor', 'toString', 'valueOf');
 
-export const invalidValueArbitrary = fc.oneof(
+const invalidValueArbitrary = fc.oneof(
   invalidTextArbitrary,
   extremeValueArbitrary,
   fc.jsonValue({ maxDepth: 2 }),

@@ -1,19 +1,12 @@
-import { randomUUID } from 'node:crypto';
-
-const MILLISECONDS_PER_MINUTE = 60_000;
+import { subMinutes } from 'date-fns/subMinutes';
+import { buildOutboxItem } from '../../../dev/api/outboxItems.js';
 
 export function getTimeMinutesAgo(minuteCount) {
-  return new Date(Date.now() - minuteCount * MILLISECONDS_PER_MINUTE).toISOString();
+  return subMinutes(new Date(), minuteCount).toISOString();
 }
 
 export function buildItem(entity, op, payload, itemFields) {
-  return {
-    id: randomUUID(),
-    entity,
-    op,
-    payload: { id: randomUUID(), updatedAt: new Date().toISOString(), ...payload },
-    ...itemFields,
-  };
+  return buildOutboxItem(entity, payload, { op, ...itemFields });
 }
 
 export function buildLeadItem(values, itemFields) {

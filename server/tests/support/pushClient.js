@@ -25,3 +25,11 @@ export async function acknowledgeMessages(server, installation, messages) {
 export function changeSettings(server, account, changes) {
   return server.request('PATCH', '/notification-settings', account).send(changes);
 }
+
+export async function listAlertTitles(server, member) {
+  const { rows } = await server.pool.query(
+    'SELECT title FROM inbox_messages WHERE user_id = $1 ORDER BY created_at',
+    [member.userId],
+  );
+  return rows.map(row => row.title);
+}

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { buildLeadItem } from './outboxItems.js';
+import { buildItem, buildLeadItem } from './outboxItems.js';
 
 export function listIds(records) {
   return records.map(record => record.id);
@@ -25,6 +25,12 @@ export async function applyItems(server, actor, items) {
     [],
   );
   return items.map(item => item.payload.id);
+}
+
+/** Sends one upsert that must succeed, and returns the id of its record. */
+export async function saveRecord(server, actor, entity, values) {
+  const [id] = await applyItems(server, actor, [buildItem(entity, 'upsert', values)]);
+  return id;
 }
 
 export async function createLead(server, actor, values) {
@@ -56,4 +62,9 @@ export async function pullRecords(server, actor, entity) {
 export async function pullActivities(server, actor, kind) {
   const activities = await pullRecords(server, actor, 'activity');
   return activities.filter(activity => activity.kind === kind);
+}
+
+export async function pullActiveLeads(server, member) {
+  const leads = await pullRecords(server, member, 'lead');
+  return leads.filter(lead => !lead.deleted);
 }

@@ -1,8 +1,8 @@
-import supertest from 'supertest';
 import { createTemporaryDatabase } from '../../../dev/database/createTemporaryDatabase.js';
 import { createPool } from '../../src/database/createPool.js';
 import { createInboxPushSender } from '../../src/push/createInboxPushSender.js';
 import { startServer } from '../../src/startServer.js';
+import { createRequest } from './createRequest.js';
 import { createRecordingLogger } from './recordingLogger.js';
 
 const TEST_CONFIG = {
@@ -53,20 +53,12 @@ export async function startTestServer({
     throw error;
   });
 
-  /** Returns a supertest request. `actor` is any object with `accessToken` and maybe `orgId`. */
-  function request(method, path, actor = {}) {
-    const client = supertest(server.url);
-    return client[method.toLowerCase()](path).set({
-      ...(actor.accessToken && { Authorization: `Bearer ${actor.accessToken}` }),
-      ...(actor.orgId && { 'X-Org-Id': actor.orgId }),
-    });
-  }
-
   async function close() {
     await server.close();
     await releaseDatabase();
   }
 
   const { url, dependencies } = server;
+  const request = (method, path, actor) => createRequest(url, method, path, actor);
   return { ...dependencies, dependencies, url, databaseUrl: database.url, request, close };
 }

@@ -1,15 +1,13 @@
-import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, beforeEach, test } from 'node:test';
 import fc from 'fast-check';
 import { createTestOwner } from '../support/accounts.js';
-import { readTableChecksums } from '../support/databaseSnapshot.js';
+import { assertInputsAreHandled } from '../support/fuzzAssertions.js';
 import {
   createInvalidFormArbitrary,
   createInvalidJsonArbitrary,
   createMutatedBodyArbitrary,
   extremeValueArbitrary,
-  FUZZ_PARAMETERS,
   invalidTextArbitrary,
 } from '../support/invalidInput.js';
 import {
@@ -38,21 +36,6 @@ beforeEach(async () => {
 });
 after(() => server.close());
 
-/** Asserts that no input causes a 5xx response, and that a refused input writes nothing. */
-function assertInputsAreHandled(inputArbitrary, sendInput) {
-  const property = fc.asyncProperty(inputArbitrary, async input => {
-    const previousChecksums = await readTableChecksums(server.pool);
-
-    const response = await sendInput(input);
-
-    assert.ok(response.status < 500, `status is ${response.status}`);
-    if (response.status >= 400 || response.body.results?.[0]?.status === 'rejected') {
-      assert.deepEqual(await readTableChecksums(server.pool), previousChecksums);
-    }
-  });
-  return fc.assert(property, FUZZ_PARAMETERS);
-}
-
 const JSON_ENDPOINTS = [
   ['POST', '/sync/outbox', { items: [buildLeadItem()], sentAt: '2027-01-07T09:30:00.000Z' }],
   ['POST', '/leads/duplicate-check', { phone: '+919800000001' }],
@@ -67,7 +50,7 @@ const JSON_ENDPOINTS = [
 
 for (const [method, path, validBody] of JSON_ENDPOINTS) {
   test(`${method} ${path} handles invalid bodies`, () =>
-    assertInputsAreHandled(createInvalidJsonArbitrary(validBody), body =>
+    assertInputsAreHandled(server, createInvalidJsonArbitrary(validBody), body =>
       server.request(method, path, owner).type('json').send(body),
     ));
 }
@@ -84,6 +67,7 @@ test('GET /sync handles invalid queries', () => {
     fc.oneof(extremeValueArbitrary, timeArbitrary),
   );
   return assertInputsAreHandled(
+    server,
     fc.oneof(createInvalidFormArbitrary(validQuery), extremeQueryArbitrary),
     query => server.request('GET', '/sync', owner).query(query),
   );
@@ -94,7 +78,7 @@ for (const [method, path] of [
   ['DELETE', '/push-tokens/:token'],
 ]) {
   test(`${method} ${path} handles invalid tokens`, () =>
-    assertInputsAreHandled(invalidTextArbitrary, token =>
+    assertInputsAreHandled(server, invalidTextArbitrary, token =>
       server.request(
         method,
         path.replace(':token', encodeURIComponent(token.toWellFormed())),
@@ -164,7 +148,7 @@ for (const [name, buildValidItem] of Object.entries(ITEM_BUILDERS)) {
       .map(buildValidItem)
       .chain(createDeepMutationArbitrary);
 
-    await assertInputsAreHandled(itemArbitrary, sendSingleItem);
+    await assertInputsAreHandled(server, itemArbitrary, sendSingleItem);
   });
 
   test(`the outbox handles invalid ${name} items for a stored record`, async () => {
@@ -175,6 +159,6 @@ for (const [name, buildValidItem] of Object.entries(ITEM_BUILDERS)) {
       .map(item => ({ ...item, id: randomUUID(), previousValues: item.payload, bulk: null }))
       .chain(createDeepMutationArbitrary);
 
-    await assertInputsAreHandled(itemArbitrary, sendSingleItem);
+    await assertInputsAreHandled(server, itemArbitrary, sendSingleItem);
   });
 }

@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
 import { applyOutboxBatch } from '../../src/services/outboxService.js';
 import { pullChanges } from '../../src/services/pullService.js';
-import { createInboxPushSender } from '../../src/push/createInboxPushSender.js';
 import { changeMember, createTestTeam } from '../support/accounts.js';
 import { buildItem, buildLeadItem } from '../support/outboxItems.js';
 import { createLead } from '../support/syncClient.js';
@@ -13,7 +12,7 @@ let server;
 let team;
 
 before(async () => {
-  server = await startTestServer({ pushSender: createInboxPushSender() });
+  server = await startTestServer();
 });
 beforeEach(async () => {
   team = await createTestTeam(server);

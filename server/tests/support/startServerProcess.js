@@ -1,6 +1,6 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import supertest from 'supertest';
+import { createRequest } from './createRequest.js';
 
 /** Starts the server in its own process, which can be killed and whose memory can be measured. */
 export async function startServerProcess(databaseUrl) {
@@ -14,13 +14,7 @@ export async function startServerProcess(databaseUrl) {
     url,
     pid: child.pid,
 
-    request(method, path, { accessToken = '', orgId = '' } = {}) {
-      const client = supertest(url);
-      return client[method.toLowerCase()](path)
-        .auth(accessToken, { type: 'bearer' })
-        .set('X-Org-Id', orgId);
-    },
-
+    request: (method, path, actor) => createRequest(url, method, path, actor),
     async killProcess() {
       child.kill('SIGKILL');
       await exitPromise;

@@ -7,14 +7,11 @@ import {
   createTestTeam,
 } from '../support/accounts.js';
 import { assertApiError } from '../support/assertApiError.js';
+import { createCaptureToken } from '../support/captureClient.js';
+import { completeImport, uploadFile } from '../support/importClient.js';
+import { saveRecord } from '../support/syncClient.js';
+import { startTestServer } from '../support/testServer.js';
 import { buildTextFile } from './fixtureFiles.js';
-import {
-  completeImport,
-  createCaptureToken,
-  pushRecord,
-  startIntakeServer,
-  uploadFile,
-} from './intakeHelpers.js';
 
 const LEAD_FILE = buildTextFile('Name,Phone', 'Asha,');
 const CHAT_FILE = buildTextFile('13/04/26, 09:00 - Asha: Hello');
@@ -25,7 +22,7 @@ let outsider;
 let actors;
 
 before(async () => {
-  server = await startIntakeServer();
+  server = await startTestServer();
   team = await createTestTeam(server);
   outsider = await createTestOwner(server);
   const deactivatedManager = await createTestMember(server, team.owner, { role: 'manager' });
@@ -48,7 +45,7 @@ after(() => server.close());
 const RESOURCE_FACTORIES = {
   ':upload': async () => (await uploadFile(server, team.agent, { file: LEAD_FILE })).body.importId,
   ':import': async () => (await completeImport(server, team.agent, LEAD_FILE)).id,
-  ':lead': () => pushRecord(server, team.agent, 'lead', { name: 'Asha', phone: '+919800000001' }),
+  ':lead': () => saveRecord(server, team.agent, 'lead', { name: 'Asha', phone: '+919800000001' }),
   ':token': async () => (await createCaptureToken(server, team.owner)).id,
 };
 
@@ -99,7 +96,7 @@ async function startWithOptions(options) {
 }
 
 test("refuses an import with another organization's tag", async () => {
-  const tagId = await pushRecord(server, outsider, 'tag', { name: 'Expo' });
+  const tagId = await saveRecord(server, outsider, 'tag', { name: 'Expo' });
 
   assertApiError(await startWithOptions({ tagIds: [tagId] }), 422, 'invalid_reference');
 });
@@ -121,7 +118,7 @@ test("refuses a capture token for another organization's member", async () => {
 });
 
 test("does not report another organization's lead as a duplicate", async () => {
-  await pushRecord(server, outsider, 'lead', { name: 'Dev', phone: '+919800000009' });
+  await saveRecord(server, outsider, 'lead', { name: 'Dev', phone: '+919800000009' });
 
   const { body } = await uploadFile(server, team.owner, {
     file: buildTextFile('Name,Phone', 'Dev,9800000009'),

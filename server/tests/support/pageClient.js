@@ -1,11 +1,4 @@
-import { waitUntil } from '../support/waitUntil.js';
-
-/** Pulls everything, or what has changed since previousPull. */
-export async function pullChanges(server, member, previousPull = {}) {
-  const query = { since: previousPull.cursor, snapshotAt: previousPull.snapshotAt };
-  const { body } = await server.request('GET', '/sync', member).query(query).expect(200);
-  return body;
-}
+import { waitUntil } from './waitUntil.js';
 
 export async function requestResetToken(server, { email }) {
   const { sentMessages } = server.mailer;

@@ -3,23 +3,22 @@ import { after, before, test } from 'node:test';
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { createTestOwner } from '../support/accounts.js';
-import { readTableChecksums } from '../support/databaseSnapshot.js';
+import { createCaptureToken } from '../support/captureClient.js';
+import {
+  assertInputsAreHandled,
+  assertProperty,
+  assertRequestIsHandled,
+} from '../support/fuzzAssertions.js';
+import { completeImport, uploadFile, waitForImportStatus } from '../support/importClient.js';
 import {
   createInvalidFormArbitrary,
   createInvalidJsonArbitrary,
   extremeValueArbitrary,
-  FUZZ_PARAMETERS,
   invalidTextArbitrary,
 } from '../support/invalidInput.js';
+import { saveRecord } from '../support/syncClient.js';
+import { startTestServer } from '../support/testServer.js';
 import { buildLeadFile, buildTextFile, buildWorkbook, buildZipArchive } from './fixtureFiles.js';
-import {
-  completeImport,
-  createCaptureToken,
-  pushRecord,
-  startIntakeServer,
-  uploadFile,
-  waitForImportStatus,
-} from './intakeHelpers.js';
 
 const CHAT_FILE = buildTextFile('13/04/26, 09:00 - Asha: Hello', '13/04/2026, 9:05 pm - Arjun: Hi');
 const ENQUIRY = { name: 'Asha', phone: '9800000001', email: 'asha@example.com', message: 'Hello' };
@@ -43,31 +42,13 @@ let chatPath;
 let captureToken;
 
 before(async () => {
-  server = await startIntakeServer();
+  server = await startTestServer();
   owner = await createTestOwner(server);
-  const leadId = await pushRecord(server, owner, 'lead', { name: 'Asha', phone: '+919800000001' });
+  const leadId = await saveRecord(server, owner, 'lead', { name: 'Asha', phone: '+919800000001' });
   chatPath = `/leads/${leadId}/chat-imports`;
   captureToken = await createCaptureToken(server, owner);
 });
 after(() => server.close());
-
-function checkProperty(arbitrary, predicate) {
-  const resetRateLimits = () => server.pool.query('DELETE FROM rate_limits');
-  return fc.assert(
-    fc.asyncProperty(arbitrary, predicate).beforeEach(resetRateLimits),
-    FUZZ_PARAMETERS,
-  );
-}
-
-/** Sends the request, and asserts that it succeeds or is refused without a write. */
-async function assertHandled(request) {
-  const previousChecksums = await readTableChecksums(server.pool);
-  const { status } = await request;
-  assert.ok(status < 500, `status is ${status}`);
-  if (status >= 400) {
-    assert.deepEqual(await readTableChecksums(server.pool), previousChecksums);
-  }
-}
 
 function sendJson(method, path, json) {
   return server.request(method, path, owner).type('json').send(json);
@@ -108,8 +89,8 @@ const LEAD_FILES = {
 
 for (const [format, validFile] of Object.entries(LEAD_FILES)) {
   test(`the preview handles damaged ${format} files`, () =>
-    checkProperty(createDamagedFileArbitrary(validFile), file =>
-      assertHandled(uploadFile(server, owner, { file })),
+    assertInputsAreHandled(server, createDamagedFileArbitrary(validFile), file =>
+      uploadFile(server, owner, { file }),
     ));
 }
 
@@ -118,10 +99,8 @@ for (const [format, validFile] of Object.entries({
   ZIP: buildZipArchive({ '_chat.txt': CHAT_FILE }),
 })) {
   test(`the chat import handles damaged ${format} files`, () =>
-    checkProperty(createDamagedFileArbitrary(validFile), file =>
-      assertHandled(
-        uploadFile(server, owner, { path: chatPath, file, options: { ownSender: 'Arjun' } }),
-      ),
+    assertInputsAreHandled(server, createDamagedFileArbitrary(validFile), file =>
+      uploadFile(server, owner, { path: chatPath, file, options: { ownSender: 'Arjun' } }),
     ));
 }
 
@@ -136,7 +115,7 @@ test('an import accounts for every row, whatever a cell contains', () => {
   );
   let phone = 9810000000;
 
-  return checkProperty(fc.array(cellArbitrary, { minLength: 5 }), async cells => {
+  return assertProperty(server, fc.array(cellArbitrary, { minLength: 5 }), async cells => {
     const rows = cells.map(([index, cell]) => {
       phone += 1;
       return ['Asha', phone, ...Array(headers.length - 2).fill('')].with(index, cell);
@@ -156,29 +135,27 @@ test('an import accounts for every row, whatever a cell contains', () => {
 });
 
 test('the preview handles invalid options', () =>
-  checkProperty(createInvalidJsonArbitrary(IMPORT_OPTIONS), json =>
-    assertHandled(
-      server
-        .request('POST', '/imports/preview', owner)
-        .field('options', json)
-        .attach('file', LEAD_FILES.XLSX, 'leads.xlsx'),
-    ),
+  assertInputsAreHandled(server, createInvalidJsonArbitrary(IMPORT_OPTIONS), json =>
+    server
+      .request('POST', '/imports/preview', owner)
+      .field('options', json)
+      .attach('file', LEAD_FILES.XLSX, 'leads.xlsx'),
   ));
 
 test('the start handles invalid options', () =>
-  checkProperty(createInvalidJsonArbitrary(IMPORT_OPTIONS), async json => {
+  assertProperty(server, createInvalidJsonArbitrary(IMPORT_OPTIONS), async json => {
     const { body } = await uploadFile(server, owner, { file: LEAD_FILES.CSV });
-    const request = sendJson('POST', `/imports/${body.importId}/start`, json);
-
-    await assertHandled(request);
-
-    if ((await request).ok) {
+    const response = await assertRequestIsHandled(server, () =>
+      sendJson('POST', `/imports/${body.importId}/start`, json),
+    );
+    if (response.ok) {
       await waitForImportStatus(server, owner, body.importId, 'completed');
     }
   }));
 
 test('the chat import handles invalid options', () =>
-  checkProperty(
+  assertInputsAreHandled(
+    server,
     createInvalidJsonArbitrary({
       ownSender: 'Arjun',
       leadSender: 'Asha',
@@ -186,12 +163,10 @@ test('the chat import handles invalid options', () =>
       dateOrder: 'day_first',
     }),
     json =>
-      assertHandled(
-        server
-          .request('POST', chatPath, owner)
-          .field('options', json)
-          .attach('file', CHAT_FILE, 'chat.txt'),
-      ),
+      server
+        .request('POST', chatPath, owner)
+        .field('options', json)
+        .attach('file', CHAT_FILE, 'chat.txt'),
   ));
 
 test('the multipart endpoints handle truncated bodies', () => {
@@ -199,28 +174,35 @@ test('the multipart endpoints handle truncated bodies', () => {
     '--x\r\nContent-Disposition: form-data; name="file"; filename="a.csv"\r\n\r\nAsha,9800000001\r\n--x--';
   const pathArbitrary = fc.constantFrom('/imports/preview', chatPath, captureToken.path);
 
-  return checkProperty(fc.tuple(pathArbitrary, fc.nat(body.length)), ([path, length]) =>
-    assertHandled(
+  return assertInputsAreHandled(
+    server,
+    fc.tuple(pathArbitrary, fc.nat(body.length)),
+    ([path, length]) =>
       server
         .request('POST', path, owner)
         .set('Content-Type', 'multipart/form-data; boundary=x')
         .send(body.slice(0, length)),
-    ),
   );
 });
 
 test('the capture token endpoints handle invalid bodies', () =>
-  checkProperty(createInvalidJsonArbitrary({ assigneeIds: [owner.userId] }), async json => {
-    await assertHandled(sendJson('POST', '/capture-tokens', json));
-    await assertHandled(sendJson('PATCH', `/capture-tokens/${captureToken.id}`, json));
-  }));
+  assertProperty(
+    server,
+    createInvalidJsonArbitrary({ assigneeIds: [owner.userId] }),
+    async json => {
+      await assertRequestIsHandled(server, () => sendJson('POST', '/capture-tokens', json));
+      await assertRequestIsHandled(server, () =>
+        sendJson('PATCH', `/capture-tokens/${captureToken.id}`, json),
+      );
+    },
+  ));
 
 test('the webhook handles invalid bodies', () =>
-  checkProperty(createInvalidJsonArbitrary(ENQUIRY), json =>
-    assertHandled(sendJson('POST', captureToken.path, json)),
+  assertInputsAreHandled(server, createInvalidJsonArbitrary(ENQUIRY), json =>
+    sendJson('POST', captureToken.path, json),
   ));
 
 test('the enquiry form handles invalid bodies', () =>
-  checkProperty(createInvalidFormArbitrary(ENQUIRY), form =>
-    assertHandled(server.request('POST', captureToken.path).type('form').send(form)),
+  assertInputsAreHandled(server, createInvalidFormArbitrary(ENQUIRY), form =>
+    server.request('POST', captureToken.path).type('form').send(form),
   ));
