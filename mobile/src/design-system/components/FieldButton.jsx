@@ -37,7 +37,7 @@ export function FieldButton({
         variant="input"
         color={valueText ? 'textPrimary' : 'textTertiary'}
         numberOfLines={2}
-        style={styles.value}
+        style={[styles.value, TrailingIcon && styles.growingValue]}
       >
         {valueText || placeholder}
       </ThemedText>
@@ -47,5 +47,7 @@ export function FieldButton({
 }
 
 const styles = StyleSheet.create({
-  value: { flexGrow: 1, flexShrink: 1, marginVertical: spacing.sm },
+  value: { flexShrink: 1, marginVertical: spacing.sm },
+  // Yoga measures a button with a growing child at full width, so two could not share a row.
+  growingValue: { flexGrow: 1 },
 });

@@ -12,7 +12,8 @@ export function FieldContainer({ label, hint, error, style, children }) {
       ) : null}
       {children}
       {error ? (
-        <ThemedText role="alert" aria-live="polite" variant="caption" color="error">
+        // Text, unlike View, ignores aria-live.
+        <ThemedText role="alert" accessibilityLiveRegion="polite" variant="caption" color="error">
           {error}
         </ThemedText>
       ) : null}

@@ -4,8 +4,11 @@ import { maxFontScales } from '../tokens/typography.js';
 import { ScalePressable } from './ScalePressable.jsx';
 import { ThemedText } from './ThemedText.jsx';
 
-/** `label` is the group's accessible name. An option is { value, label }. */
-export function SegmentedControl({ label, options, value, onChange, style }) {
+/**
+ * `label` is the group's accessible name. An option is { value, label }. Set `compact` inside a row:
+ * Yoga gives a container with growing children the whole row, which leaves its siblings no width.
+ */
+export function SegmentedControl({ label, options, value, onChange, compact = false, style }) {
   const styles = useThemedStyles(createStyles);
 
   return (
@@ -20,7 +23,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
             aria-checked={isSelected}
             haptic="selection"
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, !compact && styles.growingTarget]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <ThemedText
@@ -48,7 +51,8 @@ const createStyles = ({ colors, elevation, radii, sizes, spacing }) => ({
     borderRadius: radii.control,
     backgroundColor: colors.surfaceMuted,
   },
-  target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: SEGMENT_INSET },
+  target: { flexShrink: 1, minHeight: sizes.touchTarget, padding: SEGMENT_INSET },
+  growingTarget: { flexGrow: 1 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -36,7 +36,8 @@ function TabBarButton({ tab: { label, icon: Icon, count, countLabel }, isActive,
       role="tab"
       aria-label={label}
       aria-selected={isActive}
-      aria-valuetext={count ? (countLabel ?? String(count)) : undefined}
+      // Android keeps announcing the previous text when the value becomes undefined.
+      aria-valuetext={count ? (countLabel ?? String(count)) : ''}
       haptic="selection"
       onPress={onPress}
       style={styles.tab}

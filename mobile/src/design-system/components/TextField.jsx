@@ -66,6 +66,8 @@ export function TextField({
           secureTextEntry={secureTextEntry && !isPasswordVisible}
           multiline={multiline}
           editable={editable}
+          // By default, the keyboard closes before onSubmitEditing can focus the next field.
+          submitBehavior={inputProps.returnKeyType === 'next' ? 'submit' : undefined}
           onFocus={handleFocus}
           onBlur={handleBlur}
           style={multiline && styles.multiline}

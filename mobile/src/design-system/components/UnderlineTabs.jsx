@@ -3,6 +3,12 @@ import { useThemedStyles } from '../hooks/useThemedStyles.js';
 import { ScalePressable } from './ScalePressable.jsx';
 import { ThemedText } from './ThemedText.jsx';
 
+/**
+ * A sticky header is measured at its unscrolled position, so any finger movement would count as
+ * leaving the tab and cancel the press (react-native#51763). Scrolling still cancels it.
+ */
+const PRESS_RETENTION_OFFSET = { bottom: Number.MAX_SAFE_INTEGER };
+
 /** Opaque, so that it can be a sticky header. An option is { value, label, count }. */
 export function UnderlineTabs({ options, value, onChange, style }) {
   const styles = useThemedStyles(createStyles);
@@ -39,6 +45,7 @@ function UnderlineTab({ option: { label, count }, isSelected, onPress }) {
       aria-selected={isSelected}
       aria-valuetext={count ? String(count) : undefined}
       haptic="selection"
+      pressRetentionOffset={PRESS_RETENTION_OFFSET}
       onPress={onPress}
       style={styles.tab}
     >

@@ -26,6 +26,7 @@ function ScopeControl() {
 
   return (
     <SegmentedControl
+      compact
       label="Whose follow-ups"
       options={SCOPE_OPTIONS}
       value={scope}

@@ -23,7 +23,6 @@ export function LeadContactFields({ form, leadId, originalLead, defaultCountry }
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => setFocus('phone')}
       />
       <FormTextField
@@ -35,7 +34,6 @@ export function LeadContactFields({ form, leadId, originalLead, defaultCountry }
         keyboardType="phone-pad"
         autoComplete="off"
         returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => setFocus('email')}
       />
       {isNewPhone && <DuplicateWarning phone={phone} leadId={leadId} />}

@@ -63,7 +63,7 @@ export function ViewChip() {
       <Chip
         label={activeView?.name ?? 'Views'}
         aria-label="Views"
-        aria-valuetext={activeView?.name}
+        aria-valuetext={activeView?.name ?? ''}
         icon={Bookmark}
         selected={activeView !== null}
         onPress={() => openSheet('picker')}
