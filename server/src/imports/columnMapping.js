@@ -6,7 +6,7 @@ import { isPhoneCell } from './phoneCell.js';
 const CONTENT_SAMPLE_ROW_COUNT = 50;
 // Each list is in descending order of preference. Ids and account numbers can look like phone
 // numbers, and cities and products like names, so the content alone does not identify a column.
-const PHONE_HEADER_HINTS = [/phone|mob|whatsapp|contact/i, /^(?!.*(\b|_)id\b)/i];
+const PHONE_HEADER_HINTS = [/phone|mob|whatsapp|^wa_id$|contact(?![ _]id)/i, /^(?!.*(\b|_)id\b)/i];
 const NAME_HEADER_HINTS = [/(your|full)[ _]name/i, /name/i, /^$/];
 
 /** Returns the indexes of the columns whose header names the field: filled ones first, by rank. */

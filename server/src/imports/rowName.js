@@ -1,12 +1,12 @@
-import { createMatchKey } from './headerNames.js';
 import { getCellText } from './leadTable.js';
+import { createValueKey } from './valueMappings.js';
 
 // Narrower than isEmptyMarker, because Na, Nan and Null are real names.
 const EMPTY_PART_PATTERN = /^([-–—.]*|#?[Nn]\/[Aa]|NULL|null)$/;
 
 function containsAllWords(text, part) {
-  const words = text.split(/\s+/).map(createMatchKey);
-  return part.split(/\s+/).every(word => words.includes(createMatchKey(word)));
+  const words = text.split(/\s+/).map(createValueKey);
+  return part.split(/\s+/).every(word => words.includes(createValueKey(word)));
 }
 
 /** Joins the name columns of row. */

@@ -1,3 +1,4 @@
+import { withCommitListeners } from '../database/withCommitListeners.js';
 import { buildSummaryMessage } from '../push/pushMessages.js';
 import { getSummarySchedule } from '../push/summarySchedule.js';
 import { countDueFollowUps } from '../repositories/followUpRepository.js';
@@ -6,7 +7,6 @@ import {
   updateSummarySchedule,
 } from '../repositories/notificationSettingsRepository.js';
 import { sendPush } from './pushService.js';
-import { runTransaction } from './transactions.js';
 
 /** Returns whether a summary was sent. */
 async function sendSummaryIfNeeded(dependencies, transaction, { settings, schedule, now }) {
@@ -52,7 +52,7 @@ async function processNextDueUser(dependencies, transaction, now) {
 export async function sendDueSummaries(dependencies, now) {
   let hasDueUser = true;
   while (hasDueUser) {
-    hasDueUser = await runTransaction(dependencies.pool, transaction =>
+    hasDueUser = await withCommitListeners(dependencies.pool, transaction =>
       processNextDueUser(dependencies, transaction, now),
     );
   }

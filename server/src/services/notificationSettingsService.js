@@ -1,11 +1,11 @@
 import { DEFAULT_TIME_ZONE } from '@leadlark/domain/constants';
+import { withTransaction } from '../database/withTransaction.js';
 import { getSummarySchedule } from '../push/summarySchedule.js';
 import {
   findNotificationSettings,
   upsertNotificationSettings,
 } from '../repositories/notificationSettingsRepository.js';
 import { lockExistingUser } from './membershipWrites.js';
-import { runTransaction } from './transactions.js';
 
 const DEFAULT_SETTINGS = {
   timeZone: DEFAULT_TIME_ZONE,
@@ -21,9 +21,8 @@ export async function getNotificationSettings({ pool }, userId) {
 
 /** Applies changes, schedules the next daily summary, and returns the complete settings. */
 export function changeNotificationSettings({ pool }, userId, changes) {
-  return runTransaction(pool, async transaction => {
-    const { client } = transaction;
-    await lockExistingUser(transaction, userId);
+  return withTransaction(pool, async client => {
+    await lockExistingUser({ client }, userId);
     const storedSettings = await findNotificationSettings(client, userId);
     const settings = { ...DEFAULT_SETTINGS, ...storedSettings, ...changes };
     const { nextSummaryAt } = getSummarySchedule(settings, new Date().toISOString());

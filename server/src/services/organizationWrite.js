@@ -1,4 +1,5 @@
 import { ApiError } from '../apiError.js';
+import { withCommitListeners } from '../database/withCommitListeners.js';
 import {
   advanceClock,
   insertClock,
@@ -7,7 +8,6 @@ import {
 } from '../repositories/syncClockRepository.js';
 import { enqueueOrganizationTask } from './organizationQueue.js';
 import { formatSyncTimestamp } from './syncTimestamps.js';
-import { runTransaction } from './transactions.js';
 
 /** Allocates consecutive microseconds after startTime, which is in epoch microseconds. */
 function createTimestampAllocator(startTime) {
@@ -59,7 +59,7 @@ async function beginWrite(transaction, orgId, { isNewOrganization = false }) {
  */
 export function runOrganizationWrite({ pool, realtime }, orgId, callback, options = {}) {
   return enqueueOrganizationTask(pool, orgId, () =>
-    runTransaction(pool, async transaction => {
+    withCommitListeners(pool, async transaction => {
       const write = await beginWrite(transaction, orgId, options);
       const result = await callback(write);
       const range = write.getAllocatedRange();

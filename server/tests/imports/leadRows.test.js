@@ -79,7 +79,11 @@ describe('phone numbers', () => {
     assert.equal(lead.phone, '+919800000002');
   });
 
-  for (const headers of ['Consumer number,Your mobile number', 'Lead ID,Handy']) {
+  for (const headers of [
+    'Consumer number,Your mobile number',
+    'Lead ID,Handy',
+    'Contact ID,wa_id',
+  ]) {
     test(`maps the phone to the second of the columns ${headers}`, async () => {
       const [lead] = await readLeads(
         buildTextFile(`Name,${headers}`, 'Asha,9700000077,9800000001'),
@@ -120,11 +124,15 @@ describe('names', () => {
     assert.equal(lead.name, 'Asha');
   });
 
-  test('keeps the surname Na', async () => {
-    const lead = await readLeadWithColumn('Surname', 'Na');
+  for (const surname of ['Na', '🌞']) {
+    test(`keeps the surname ${surname}`, async () => {
+      const [lead] = await readLeads(
+        buildTextFile('First name,Surname,Phone', `Li,${surname},9800000001`),
+      );
 
-    assert.equal(lead.name, 'Asha Na');
-  });
+      assert.equal(lead.name, `Li ${surname}`);
+    });
+  }
 
   for (const row of [
     'Asha,Verma',
