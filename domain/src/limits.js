@@ -25,3 +25,10 @@ export const LATE_ITEM_WINDOW_DAYS = 30;
 
 export const MAX_UPLOAD_MEGABYTES = 10;
 export const MAX_UPLOAD_BYTES = MAX_UPLOAD_MEGABYTES * 1024 * 1024;
+
+export const MAX_IMPORT_ROW_COUNT = 50_000;
+export const MAX_IMPORT_COLUMN_COUNT = 200;
+export const MAX_CHAT_MESSAGE_COUNT = 10_000;
+export const IMPORT_RETENTION_DAYS = 30;
+
+export const MAX_CAPTURE_TOKEN_COUNT = 20;

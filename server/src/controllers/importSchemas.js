@@ -1,12 +1,8 @@
 import { LEAD_PRIORITIES, LEAD_SOURCES, LEAD_STATUSES } from '@leadlark/domain/constants';
+import { MAX_IMPORT_COLUMN_COUNT } from '@leadlark/domain/limits';
 import { buildEnumField, buildListField, idField } from '@leadlark/domain/schemas/fields';
 import { array, number, object, string } from 'yup';
-import {
-  DATE_FIELDS,
-  DATE_ORDERS,
-  MAX_COLUMN_COUNT,
-  MAX_LISTED_SAME_PHONE_COUNT,
-} from '../imports/constants.js';
+import { DATE_FIELDS, DATE_ORDERS, MAX_LISTED_SAME_PHONE_COUNT } from '../imports/constants.js';
 import { IMPORT_FIELDS } from '../imports/headerNames.js';
 import { timeZoneField } from './timeZoneField.js';
 
@@ -30,7 +26,7 @@ export const leadIdSchema = object({ leadId: idField.required() });
 export const importOptionsSchema = object({
   sheetName: string().nullable(),
   mapping: buildObjectField(IMPORT_FIELDS, indexField.nullable()),
-  ignoredColumns: array(indexField.required()).max(MAX_COLUMN_COUNT),
+  ignoredColumns: array(indexField.required()).max(MAX_IMPORT_COLUMN_COUNT),
   valueMappings: object({
     status: buildValueMappingField(buildEnumField(LEAD_STATUSES)),
     source: buildValueMappingField(buildEnumField(LEAD_SOURCES)),

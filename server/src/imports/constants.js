@@ -1,5 +1,3 @@
-export const MAX_ROW_COUNT = 50_000;
-export const MAX_COLUMN_COUNT = 200;
 export const MAX_LISTED_SAME_PHONE_COUNT = 500;
 
 export const DATE_FIELDS = ['createdAt', 'convertedAt', 'nextFollowUpAt'];

@@ -1,5 +1,5 @@
+import { MAX_IMPORT_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT } from '@leadlark/domain/limits';
 import { sanitizeText } from '@leadlark/domain/text';
-import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from './constants.js';
 import { parseDelimitedText } from './delimitedText.js';
 import { countRecognizedFields } from './headerNames.js';
 import { ImportFileError } from './importFileError.js';
@@ -106,14 +106,16 @@ function assertTableSize({ headers, rows }) {
   if (rows.length === 0) {
     throw new ImportFileError('file_empty', 'file contains no data row');
   }
-  if (rows.length > MAX_ROW_COUNT) {
-    const message = `row count must be at most ${MAX_ROW_COUNT}, received ${rows.length}`;
-    throw new ImportFileError('file_has_too_many_rows', message, { maxRowCount: MAX_ROW_COUNT });
+  if (rows.length > MAX_IMPORT_ROW_COUNT) {
+    const message = `row count must be at most ${MAX_IMPORT_ROW_COUNT}, received ${rows.length}`;
+    throw new ImportFileError('file_has_too_many_rows', message, {
+      maxRowCount: MAX_IMPORT_ROW_COUNT,
+    });
   }
-  if (headers.length > MAX_COLUMN_COUNT) {
-    const message = `column count must be at most ${MAX_COLUMN_COUNT}, received ${headers.length}`;
+  if (headers.length > MAX_IMPORT_COLUMN_COUNT) {
+    const message = `column count must be at most ${MAX_IMPORT_COLUMN_COUNT}, received ${headers.length}`;
     throw new ImportFileError('file_has_too_many_columns', message, {
-      maxColumnCount: MAX_COLUMN_COUNT,
+      maxColumnCount: MAX_IMPORT_COLUMN_COUNT,
     });
   }
 }

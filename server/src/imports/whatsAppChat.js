@@ -1,4 +1,4 @@
-import { MAX_TEXT_LENGTH } from '@leadlark/domain/limits';
+import { MAX_CHAT_MESSAGE_COUNT, MAX_TEXT_LENGTH } from '@leadlark/domain/limits';
 import { timestampField } from '@leadlark/domain/schemas/fields';
 import { removeDirectionMarks, sanitizeText } from '@leadlark/domain/text';
 import { parseString } from 'whatsapp-chat-parser';
@@ -8,7 +8,6 @@ import { decodeTextFile } from './textFile.js';
 import { assertUncompressedSize, isZipArchive, listZipEntries } from './zipArchive.js';
 
 const MAX_CHAT_BYTES = 10 * 1024 * 1024;
-const MAX_MESSAGE_COUNT = 10_000;
 
 const LINE_DATE_PATTERN =
   /(?<=^[\u200E\u200F]*\[?)\d{1,4}[-/.] ?\d{1,2}[-/.] ?\d{1,4}(?=[,.]?\s\D{0,6}\d{1,2}[:.]\d\d)/gm;
@@ -106,11 +105,11 @@ export async function readWhatsAppChat(buffer, { timeZone, country, dateOrder: c
   const dateOrder = detectedOrder ?? chosenOrder ?? getCountryDateOrder(country);
 
   const entries = parseEntries(text, dateOrder).filter(entry => entry.author !== null);
-  if (entries.length > MAX_MESSAGE_COUNT) {
+  if (entries.length > MAX_CHAT_MESSAGE_COUNT) {
     throw new ImportFileError(
       'chat_has_too_many_messages',
-      `message count must be at most ${MAX_MESSAGE_COUNT}, received ${entries.length}`,
-      { maxMessageCount: MAX_MESSAGE_COUNT },
+      `message count must be at most ${MAX_CHAT_MESSAGE_COUNT}, received ${entries.length}`,
+      { maxMessageCount: MAX_CHAT_MESSAGE_COUNT },
     );
   }
   const messagesByEntry = entries.map(entry => convertEntry(entry, timeZone));

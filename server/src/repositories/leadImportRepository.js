@@ -1,4 +1,6 @@
-const IMPORT_TTL = '30 days';
+import { IMPORT_RETENTION_DAYS } from '@leadlark/domain/limits';
+
+const IMPORT_TTL = `${IMPORT_RETENTION_DAYS} days`;
 const STALL_TIMEOUT = '30 seconds';
 const MAX_LISTED_IMPORT_COUNT = 50;
 

@@ -1,3 +1,4 @@
+import { MAX_CAPTURE_TOKEN_COUNT } from '@leadlark/domain/limits';
 import { ApiError } from '../apiError.js';
 import {
   deleteCaptureToken,
@@ -10,8 +11,6 @@ import { assertActiveAssignees } from './leadDistribution.js';
 import { assertManager } from './membershipAccess.js';
 import { runMemberWrite } from './membershipWrites.js';
 import { generateToken } from './randomTokens.js';
-
-const MAX_TOKEN_COUNT = 20;
 
 function describeCaptureToken({ config }, captureToken) {
   const { href: url } = new URL(`/capture/${captureToken.token}`, config.publicUrl);
@@ -47,8 +46,8 @@ export function createCaptureToken(dependencies, membership, { assigneeIds }) {
     const { client, orgId } = write;
     await assertAssignees(write, assigneeIds);
     const existingTokens = await listOrganizationCaptureTokens(client, orgId);
-    if (existingTokens.length >= MAX_TOKEN_COUNT) {
-      const message = `An organization may have at most ${MAX_TOKEN_COUNT} capture tokens`;
+    if (existingTokens.length >= MAX_CAPTURE_TOKEN_COUNT) {
+      const message = `An organization may have at most ${MAX_CAPTURE_TOKEN_COUNT} capture tokens`;
       throw new ApiError(409, 'too_many_capture_tokens', message);
     }
     const captureToken = await insertCaptureToken(client, {

@@ -1,11 +1,17 @@
-import { MAX_UPLOAD_MEGABYTES } from '@leadlark/domain/limits';
+import {
+  IMPORT_RETENTION_DAYS,
+  MAX_CHAT_MESSAGE_COUNT,
+  MAX_IMPORT_COLUMN_COUNT,
+  MAX_IMPORT_ROW_COUNT,
+  MAX_UPLOAD_MEGABYTES,
+} from '@leadlark/domain/limits';
 import { getErrorMessage } from '../../api/errorMessages.js';
+import { formatInteger } from '../../formatting/text.js';
 
 const INCOMPLETE_UPLOAD_MESSAGE = "The file didn't arrive in one piece. Choose it again.";
 const NOT_A_CHAT_MESSAGE =
   'This file has no WhatsApp messages. Choose the .txt or .zip file from Export chat.';
-const LONG_CHAT_MESSAGE =
-  'This chat is too long. Delete older messages from the .txt file, leaving up to 10,000.';
+const LONG_CHAT_MESSAGE = `This chat is too long. Delete older messages from the .txt file, leaving up to ${formatInteger(MAX_CHAT_MESSAGE_COUNT)}.`;
 
 const UPLOAD_MESSAGES = {
   file_picker_failed: "Couldn't open that file. Save a copy on this phone and choose the copy.",
@@ -29,8 +35,8 @@ const LEAD_FILE_MESSAGES = {
     "Leadlark can't read this kind of file. Choose an Excel (.xlsx), CSV or contacts (.vcf) file.",
   file_unreadable: 'This file is damaged. Save or export it again.',
   file_quote_unclosed: 'A quotation mark (") in this file is never closed. Fix it and try again.',
-  file_has_too_many_rows: 'This file has too many rows. Split it into files of up to 50,000.',
-  file_has_too_many_columns: "This file has more than 200 columns. Delete those you don't need.",
+  file_has_too_many_rows: `This file has too many rows. Split it into files of up to ${formatInteger(MAX_IMPORT_ROW_COUNT)}.`,
+  file_has_too_many_columns: `This file has more than ${MAX_IMPORT_COLUMN_COUNT} columns. Delete those you don't need.`,
   file_expands_too_large:
     'This workbook holds too much data. Save the sheet with your leads as CSV.',
   file_too_complex: 'This file took too long to read. Split it into smaller files.',
@@ -59,7 +65,7 @@ const CHAT_MESSAGES = {
 };
 
 export const IMPORT_RESULT_MESSAGES = {
-  import_not_found: 'This import is no longer available. Imports are kept for 30 days.',
+  import_not_found: `This import is no longer available. Imports are kept for ${IMPORT_RETENTION_DAYS} days.`,
   import_running: 'This import is still running. Undo it once it has finished.',
   failed_rows_not_found: 'This import has no failed rows.',
 };

@@ -1,3 +1,4 @@
+import { MAX_CAPTURE_TOKEN_COUNT } from '@leadlark/domain/limits';
 import { useDispatchWithToast } from '../../hooks/useDispatchWithToast.js';
 import { useServerData } from '../../hooks/useServerData.js';
 import {
@@ -9,7 +10,7 @@ import {
 
 const ERROR_MESSAGES = {
   capture_token_not_found: 'This form has already been revoked.',
-  too_many_capture_tokens: 'You can have up to 20 forms. Revoke one first.',
+  too_many_capture_tokens: `You can have up to ${MAX_CAPTURE_TOKEN_COUNT} forms. Revoke one first.`,
 };
 
 /** Each write resolves to whether it succeeded, and shows a toast if it did not. */

@@ -1,3 +1,4 @@
+import { IMPORT_RETENTION_DAYS } from '@leadlark/domain/limits';
 import { useSelector } from 'react-redux';
 import { SettingsGroup } from '../../../design-system/components/SettingsGroup.jsx';
 import { SettingsRow } from '../../../design-system/components/SettingsRow.jsx';
@@ -5,7 +6,7 @@ import { formatRelativeDateTime } from '../../../formatting/dates.js';
 import { formatCount } from '../../../formatting/text.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useServerData } from '../../../hooks/useServerData.js';
-import { getMemberName } from '../../activities/memberNames.js';
+import { getMemberName } from '../../organizations/memberNames.js';
 import {
   selectCanManageTeam,
   selectMembersByUserId,
@@ -55,7 +56,10 @@ export function RecentImports({ onOpen }) {
     return null;
   }
   return (
-    <SettingsGroup title="Recent imports" footer="An import can be undone for 30 days.">
+    <SettingsGroup
+      title="Recent imports"
+      footer={`An import can be undone for ${IMPORT_RETENTION_DAYS} days.`}
+    >
       {leadImports.map(leadImport => (
         <SettingsRow
           key={leadImport.id}
