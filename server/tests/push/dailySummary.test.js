@@ -85,6 +85,18 @@ test('counts follow-ups in every organization where the user is active', async (
   assert.equal(listSummaries()[0].message.data.todayCount, '2');
 });
 
+test("does not count a follow-up whose lead has left a demoted manager's scope", async () => {
+  const employer = await createTestOwner(server);
+  const manager = await createTestMember(server, employer, { account: owner, role: 'manager' });
+  const unassignedLeadId = await createLead(server, employer);
+  await applyItems(server, manager, [buildFollowUpItem(unassignedLeadId)]);
+  await changeMember(server, employer, manager, { role: 'agent' }).expect(200);
+
+  await sendDueSummaries(server, SUMMARY_AT);
+
+  assert.deepEqual(listSummaryDates(), []);
+});
+
 test('a summary expires at local midnight', async () => {
   await createFollowUps(owner);
 
