@@ -14,7 +14,10 @@ const LINE_DATE_PATTERN =
 const BODY_PART_PATTERN = new RegExp(`.{1,${MAX_TEXT_LENGTH}}`, 'gsu');
 const EDITED_SUFFIX_PATTERN = /<This message was edited>$/;
 const ANDROID_PLACEHOLDER_PATTERN =
-  /^(<[^<>\n]+>|null|This message was deleted|You deleted this message|Missed (voice|video) call|\S+ \(file attached\))$/;
+  /^(<[^<>\n]+>|null|This message was deleted|You deleted this message|Missed (voice|video) call)$/;
+// Android's, then iOS's with and without media. A caption can accompany each.
+const ATTACHMENT_PATTERN =
+  /^.+\.\w+ \(file attached\)$|<attached: [^<>]+>$|^.+\.\w+( • .+)? document omitted$/m;
 
 async function extractChatFile(buffer) {
   const textEntries = (await listZipEntries(buffer)).filter(
@@ -65,7 +68,10 @@ function extractBody({ message }) {
   if (message.startsWith('\u200E') && !message.includes('https://')) {
     return '';
   }
-  const body = cleanChatText(message).replace(EDITED_SUFFIX_PATTERN, '').trimEnd();
+  const body = cleanChatText(message)
+    .replace(EDITED_SUFFIX_PATTERN, '')
+    .replace(ATTACHMENT_PATTERN, '')
+    .trim();
   return ANDROID_PLACEHOLDER_PATTERN.test(body) ? '' : body;
 }
 

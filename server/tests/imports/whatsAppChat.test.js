@@ -62,6 +62,32 @@ test('counts media placeholders and deleted messages as omitted', async () => {
   assert.equal(chat.omittedCount, 2);
 });
 
+for (const text of [
+  'IMG-1.jpg (file attached)',
+  'My Quote.pdf (file attached)',
+  'Quote.pdf • \u200E2 pages \u200Edocument omitted',
+]) {
+  test(`omits the attachment ${text}`, async () => {
+    const chat = await readChatLines([
+      `13/04/26, 09:00 - Asha: ${text}`,
+      '13/04/26, 09:01 - Asha: Hello',
+    ]);
+
+    assert.equal(chat.omittedCount, 1);
+  });
+}
+
+for (const [platform, text] of [
+  ['Android', 'IMG-1.jpg (file attached)\nRoof'],
+  ['iOS', 'Roof \u200E<attached: 0001-PHOTO.jpg>'],
+]) {
+  test(`keeps only the caption of an ${platform} attachment`, async () => {
+    const chat = await readChatLines([`13/04/26, 09:00 - Asha: ${text}`]);
+
+    assert.equal(chat.messages[0].body, 'Roof');
+  });
+}
+
 test('removes the marker of an edited message', async () => {
   const chat = await readChatLines(['13/04/26, 09:00 - Asha: 5 kW <This message was edited>']);
 
