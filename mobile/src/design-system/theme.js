@@ -1,4 +1,3 @@
-import { createCalendarTheme } from './tokens/calendar.js';
 import { darkColors, lightColors, toastColors } from './tokens/colors.js';
 import { darkElevation, lightElevation, radii, sizes, spacing } from './tokens/layout.js';
 import { motion } from './tokens/motion.js';
@@ -13,7 +12,6 @@ export const lightTheme = {
   colors: lightColors,
   tones: lightTones,
   elevation: lightElevation,
-  calendar: createCalendarTheme(lightColors, lightTones),
 };
 
 export const darkTheme = {
@@ -22,5 +20,4 @@ export const darkTheme = {
   colors: darkColors,
   tones: darkTones,
   elevation: darkElevation,
-  calendar: createCalendarTheme(darkColors, darkTones),
 };

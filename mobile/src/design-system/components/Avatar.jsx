@@ -14,7 +14,7 @@ function getToneForName(name) {
 }
 
 /** Decorative: the name must also appear as text or in the parent's accessibility label. */
-export function Avatar({ name, size = 44, tone, style }) {
+export function Avatar({ name, size = 44, tone }) {
   const initials = getInitials(name ?? '');
   const toneName = tone ?? (name ? getToneForName(name) : 'slate');
   const { text, background } = useTheme().tones[toneName];
@@ -23,7 +23,7 @@ export function Avatar({ name, size = 44, tone, style }) {
   return (
     <View
       aria-hidden
-      style={[styles.circle, { width: size, height: size, backgroundColor: background }, style]}
+      style={[styles.circle, { width: size, height: size, backgroundColor: background }]}
     >
       {initials ? (
         <ThemedText variant="captionBold" tone={toneName} allowFontScaling={false} style={textSize}>

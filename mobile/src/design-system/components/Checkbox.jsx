@@ -4,20 +4,18 @@ import { RowText } from './RowText.jsx';
 import { ScalePressable } from './ScalePressable.jsx';
 import { SelectionMark } from './SelectionMark.jsx';
 
-export function Checkbox({ label, description, checked, onChange, disabled, style }) {
+export function Checkbox({ label, checked, onChange }) {
   return (
     <ScalePressable
       role="checkbox"
       aria-label={label}
       aria-checked={checked}
-      accessibilityHint={description}
       haptic="selection"
-      disabled={disabled}
       onPress={() => onChange(!checked)}
-      style={[styles.row, style]}
+      style={styles.row}
     >
       <SelectionMark checked={checked} />
-      <RowText label={label} description={description} />
+      <RowText label={label} />
     </ScalePressable>
   );
 }

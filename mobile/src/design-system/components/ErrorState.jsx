@@ -2,13 +2,8 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { EmptyState } from './EmptyState.jsx';
 
-export function ErrorState({
-  title = 'Something went wrong',
-  onRetry,
-  retryLabel = 'Try again',
-  ...emptyStateProps
-}) {
-  const action = onRetry && { label: retryLabel, icon: RefreshCw, onPress: onRetry };
+export function ErrorState({ title = 'Something went wrong', onRetry, ...emptyStateProps }) {
+  const action = onRetry && { label: 'Try again', icon: RefreshCw, onPress: onRetry };
   return (
     <EmptyState
       icon={TriangleAlert}

@@ -5,7 +5,7 @@ import { useThemedStyles } from '../hooks/useThemedStyles.js';
 import { ScalePressable } from './ScalePressable.jsx';
 
 /** Set `aboveTabBar` on a tab screen, where the tab bar already covers the bottom inset. */
-export function FloatingActionButton({ label, onPress, icon: Icon = Plus, aboveTabBar = false }) {
+export function FloatingActionButton({ label, onPress, aboveTabBar = false }) {
   const { colors, spacing } = useTheme();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
@@ -16,7 +16,7 @@ export function FloatingActionButton({ label, onPress, icon: Icon = Plus, aboveT
 
   return (
     <ScalePressable aria-label={label} onPress={onPress} style={[styles.button, position]}>
-      <Icon size={26} color={colors.textOnPrimary} strokeWidth={2.4} />
+      <Plus size={26} color={colors.textOnPrimary} strokeWidth={2.4} />
     </ScalePressable>
   );
 }

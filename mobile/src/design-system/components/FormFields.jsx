@@ -5,24 +5,18 @@ import { DateTimeField } from './DateTimeField.jsx';
 import { SelectField } from './SelectField.jsx';
 import { TextField } from './TextField.jsx';
 
-export function FormTextField({ control, name, ref, onBlur, ...fieldProps }) {
+export function FormTextField({ control, name, ...fieldProps }) {
   const { field, fieldState } = useController({ control, name });
   const inputRef = useRef(null);
   // react-hook-form needs the input for setFocus and to focus the first invalid field.
   useImperativeHandle(field.ref, () => inputRef.current);
-  useImperativeHandle(ref, () => inputRef.current);
-
-  function handleBlur(event) {
-    field.onBlur();
-    onBlur?.(event);
-  }
 
   return (
     <TextField
       ref={inputRef}
       value={String(field.value ?? '')}
       onChangeText={field.onChange}
-      onBlur={handleBlur}
+      onBlur={field.onBlur}
       error={fieldState.error?.message}
       {...fieldProps}
     />

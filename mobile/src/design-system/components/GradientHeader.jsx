@@ -11,7 +11,7 @@ import { ThemedText } from './ThemedText.jsx';
  * Extends under the status bar, so its ScreenContainer needs `edges={[]}`. It sets light status bar
  * text while `isFocused`, which must be false when another screen covers this one.
  */
-export function GradientHeader({ title, subtitle, isFocused = true, children }) {
+export function GradientHeader({ title, subtitle, isFocused = true }) {
   const { colors, spacing } = useTheme();
   const styles = useThemedStyles(createStyles);
   const paddingTop = useSafeAreaInsets().top + spacing.xxl;
@@ -44,7 +44,6 @@ export function GradientHeader({ title, subtitle, isFocused = true, children }) 
           {subtitle}
         </ThemedText>
       ) : null}
-      {children}
     </View>
   );
 }

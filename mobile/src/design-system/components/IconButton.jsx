@@ -3,7 +3,6 @@ import { usePendingAction } from '../hooks/usePendingAction.js';
 import { useTheme } from '../hooks/useTheme.js';
 import { radii, sizes } from '../tokens/layout.js';
 import { getButtonColors } from './buttonColors.js';
-import { CountBadge } from './CountBadge.jsx';
 import { ScalePressable } from './ScalePressable.jsx';
 
 /** `label` is the accessible name. `variant` and `tone` are those of Button. */
@@ -13,7 +12,6 @@ export function IconButton({
   onPress,
   variant = 'plain',
   tone = 'violet',
-  count,
   style,
   ...pressableProps
 }) {
@@ -23,14 +21,12 @@ export function IconButton({
   return (
     <ScalePressable
       aria-label={label}
-      aria-valuetext={count ? String(count) : undefined}
       aria-busy={isPending}
       onPress={runAction}
       style={[styles.button, { backgroundColor: background, borderColor: border }, style]}
       {...pressableProps}
     >
       <Icon size={21} color={text} />
-      <CountBadge count={count} style={styles.count} />
     </ScalePressable>
   );
 }
@@ -44,5 +40,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     borderWidth: 1,
   },
-  count: { position: 'absolute', top: -3, right: -3 },
 });

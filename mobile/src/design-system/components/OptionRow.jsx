@@ -7,7 +7,7 @@ import { SelectionMark } from './SelectionMark.jsx';
 import { ToneDot } from './ToneDot.jsx';
 
 /** A radio or checkbox row. `option` is { label, description, icon, tone, avatarName, disabled }. */
-export function OptionRow({ option, selected, multiple = false, onPress, style }) {
+export function OptionRow({ option, selected, multiple = false, onPress }) {
   const { label, description, icon, tone, avatarName, disabled } = option;
 
   return (
@@ -19,7 +19,7 @@ export function OptionRow({ option, selected, multiple = false, onPress, style }
       haptic="selection"
       disabled={disabled}
       onPress={onPress}
-      style={[rowStyles.row, style]}
+      style={rowStyles.row}
     >
       {avatarName ? <Avatar name={avatarName} size={36} /> : null}
       {icon && <IconTile icon={icon} tone={tone} />}

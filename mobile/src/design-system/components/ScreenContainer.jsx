@@ -6,7 +6,7 @@ import { useThemedStyles } from '../hooks/useThemedStyles.js';
  * The root of a screen. `edges` lists the vertical safe-area insets to apply. The bottom is off by
  * default because ScreenScrollView, ScreenFooter, FormContainer and the tab bar apply it.
  */
-export function ScreenContainer({ edges = ['top'], style, ...viewProps }) {
+export function ScreenContainer({ edges = ['top'], ...viewProps }) {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const padding = {
@@ -16,7 +16,7 @@ export function ScreenContainer({ edges = ['top'], style, ...viewProps }) {
     paddingRight: insets.right,
   };
 
-  return <View style={[styles.screen, padding, style]} {...viewProps} />;
+  return <View style={[styles.screen, padding]} {...viewProps} />;
 }
 
 const createStyles = ({ colors }) => ({

@@ -4,11 +4,11 @@ import { useThemedStyles } from '../hooks/useThemedStyles.js';
 import { spacing } from '../tokens/layout.js';
 
 /** A bar of actions at the bottom of a screen or sheet, clear of the home bar. */
-export function ScreenFooter({ style, ...viewProps }) {
+export function ScreenFooter(viewProps) {
   const styles = useThemedStyles(createStyles);
   const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
 
-  return <View style={[styles.footer, { paddingBottom }, style]} {...viewProps} />;
+  return <View style={[styles.footer, { paddingBottom }]} {...viewProps} />;
 }
 
 const createStyles = ({ colors }) => ({

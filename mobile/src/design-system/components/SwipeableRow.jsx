@@ -14,7 +14,7 @@ const ACTION_WIDTH = 92;
  * receives accessibility props for the row's control, which offer the same actions to screen
  * readers. A change of `itemId` closes the row, because FlashList reuses it for another item.
  */
-export function SwipeableRow({ itemId, actions, enabled = true, style, children }) {
+export function SwipeableRow({ itemId, actions, enabled = true, children }) {
   const swipeableRef = useRef(null);
   // The buttons mount only once a swipe starts, which keeps long lists cheap to scroll.
   const [revealedItemId, setRevealedItemId] = useState(null);
@@ -58,7 +58,7 @@ export function SwipeableRow({ itemId, actions, enabled = true, style, children 
       renderRightActions={renderActions}
       onSwipeableOpenStartDrag={() => setRevealedItemId(itemId)}
       onSwipeableClose={() => setRevealedItemId(null)}
-      containerStyle={[styles.container, style]}
+      containerStyle={styles.container}
     >
       {children(accessibilityProps)}
     </ReanimatedSwipeable>

@@ -13,7 +13,7 @@ const TRACK_PADDING = 3;
 const THUMB_ANIMATION = { duration: motion.durationMs.fast };
 
 /** The whole row is the control, because the switch alone is smaller than a touch target. */
-export function SwitchRow({ label, description, icon, tone, value, onChange, disabled, style }) {
+export function SwitchRow({ label, description, icon, tone, value, onChange }) {
   const styles = useThemedStyles(createStyles);
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_OFFSET : 0, THUMB_ANIMATION) }],
@@ -26,9 +26,8 @@ export function SwitchRow({ label, description, icon, tone, value, onChange, dis
       aria-checked={value}
       accessibilityHint={description}
       haptic="selection"
-      disabled={disabled}
       onPress={() => onChange(!value)}
-      style={[rowStyles.row, style]}
+      style={rowStyles.row}
     >
       {icon && <IconTile icon={icon} tone={tone} />}
       <RowText label={label} description={description} />

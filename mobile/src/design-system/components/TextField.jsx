@@ -23,8 +23,6 @@ export function TextField({
   trailing,
   secureTextEntry = false,
   multiline = false,
-  editable = true,
-  onFocus,
   onBlur,
   style,
   ...inputProps
@@ -33,11 +31,6 @@ export function TextField({
   const fieldStyles = useThemedStyles(createFieldStyles);
   const [isFocused, setIsFocused] = useState(false);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
-
-  function handleFocus(event) {
-    setIsFocused(true);
-    onFocus?.(event);
-  }
 
   function handleBlur(event) {
     setIsFocused(false);
@@ -49,7 +42,6 @@ export function TextField({
       <View
         style={[
           fieldStyles.outline,
-          !editable && fieldStyles.readOnly,
           isFocused && (error ? fieldStyles.focusedInvalid : fieldStyles.focused),
           Boolean(error) && fieldStyles.invalid,
         ]}
@@ -65,10 +57,9 @@ export function TextField({
           accessibilityHint={error || hint}
           secureTextEntry={secureTextEntry && !isPasswordVisible}
           multiline={multiline}
-          editable={editable}
           // By default, the keyboard closes before onSubmitEditing can focus the next field.
           submitBehavior={inputProps.returnKeyType === 'next' ? 'submit' : undefined}
-          onFocus={handleFocus}
+          onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={multiline && styles.multiline}
           {...(secureTextEntry && PASSWORD_INPUT_PROPS)}

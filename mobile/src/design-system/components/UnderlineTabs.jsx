@@ -10,11 +10,11 @@ import { ThemedText } from './ThemedText.jsx';
 const PRESS_RETENTION_OFFSET = { bottom: Number.MAX_SAFE_INTEGER };
 
 /** Opaque, so that it can be a sticky header. An option is { value, label, count }. */
-export function UnderlineTabs({ options, value, onChange, style }) {
+export function UnderlineTabs({ options, value, onChange }) {
   const styles = useThemedStyles(createStyles);
 
   return (
-    <View style={[styles.bar, style]}>
+    <View style={styles.bar}>
       <ScrollView
         role="tablist"
         horizontal

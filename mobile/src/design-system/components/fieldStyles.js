@@ -14,6 +14,5 @@ export const createFieldStyles = ({ colors, radii, sizes, spacing, tones }) => (
   focused: { borderColor: colors.textAccent, boxShadow: `0 0 0 3px ${tones.violet.border}` },
   invalid: { borderColor: colors.error },
   focusedInvalid: { boxShadow: `0 0 0 3px ${tones.red.border}` },
-  readOnly: { backgroundColor: colors.surfaceMuted },
   trailingButton: { marginRight: -spacing.md + spacing.xxs },
 });

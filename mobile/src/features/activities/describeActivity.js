@@ -6,8 +6,8 @@ import {
   MESSAGE_CHANNEL_LABELS,
 } from '@leadlark/domain/labels';
 import { formatPhoneNumber } from '@leadlark/domain/phoneNumbers';
+import { getMemberName } from '../organizations/memberNames.js';
 import { describeConflict } from './describeConflict.js';
-import { getMemberName } from './memberNames.js';
 
 function describeStatusChange({ from, to, lostReason }) {
   if (to === 'lost') {

@@ -9,7 +9,7 @@ import {
 import { formatMoney } from '@leadlark/domain/money';
 import { formatPhoneNumber } from '@leadlark/domain/phoneNumbers';
 import { formatRelativeDateTime } from '../../formatting/dates.js';
-import { getMemberName } from './memberNames.js';
+import { getMemberName } from '../organizations/memberNames.js';
 
 /** A field without a label is internal and is not shown. */
 const FIELD_LABELS = {

@@ -39,7 +39,3 @@ const sessionSlice = createSlice({
 export const { startFailed, signedIn, signedOut, sessionChanged, noticeDismissed } =
   sessionSlice.actions;
 export const sessionReducer = sessionSlice.reducer;
-
-export function selectUser(state) {
-  return state.session.user;
-}

@@ -1,11 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getSyncedRecords, restartApp, returnToApp } from '../../testing/deviceActions.js';
 import { fillField, pressButton, pressControl } from '../../testing/screenActions.js';
-import {
-  getSyncedRecords,
-  renderLeadDetail,
-  restartApp,
-  returnToApp,
-} from '../leads/testing/leadScreens.js';
+import { renderLeadDetail } from '../leads/testing/renderLeadDetail.js';
 
 async function callAndReturn() {
   const device = await renderLeadDetail();

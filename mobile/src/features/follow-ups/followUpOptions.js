@@ -5,7 +5,7 @@ import Handshake from 'lucide-react-native/icons/handshake';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 
-export const FOLLOW_UP_TYPE_ICONS = {
+const FOLLOW_UP_TYPE_ICONS = {
   call: Phone,
   whatsapp: MessageCircle,
   meeting: Handshake,

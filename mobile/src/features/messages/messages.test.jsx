@@ -2,9 +2,10 @@ import { buildFollowUp, buildLead, buildTemplate } from '@leadlark/domain/testin
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { ROUTES } from '../../navigation/routeNames.js';
+import { getSyncedRecords, returnToApp } from '../../testing/deviceActions.js';
 import { renderApp } from '../../testing/renderApp.jsx';
 import { fillField, pressButton, pressControl } from '../../testing/screenActions.js';
-import { getSyncedRecords, renderLeadDetail, returnToApp } from '../leads/testing/leadScreens.js';
+import { renderLeadDetail } from '../leads/testing/renderLeadDetail.js';
 import { listPendingContacts } from './pendingContacts.js';
 
 function renderComposer({ body = 'Hi {name}' } = {}) {

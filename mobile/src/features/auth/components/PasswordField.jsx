@@ -10,9 +10,7 @@ export function PasswordField({ isNewPassword = false, ...fieldProps }) {
       icon={Lock}
       hint={isNewPassword ? `At least ${MIN_PASSWORD_LENGTH} characters` : undefined}
       secureTextEntry
-      autoCapitalize="none"
       autoComplete={isNewPassword ? 'new-password' : 'current-password'}
-      autoCorrect={false}
       returnKeyType="go"
       {...fieldProps}
     />

@@ -8,9 +8,9 @@ import {
 } from '@leadlark/domain/testing/recordFactories';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { navigationRef } from '../../../navigation/navigationRef.js';
+import { getSyncedRecords } from '../../../testing/deviceActions.js';
 import { renderApp } from '../../../testing/renderApp.jsx';
 import { fillField, pressButton, pressControl } from '../../../testing/screenActions.js';
-import { getSyncedRecords } from '../../follow-ups/testing/getSyncedRecords.js';
 
 const TAG = buildTag({ name: 'Rooftop' });
 const CATEGORY = buildCategory({ name: 'Residential' });

@@ -8,7 +8,7 @@ import { spacing } from '../../../design-system/tokens/layout.js';
 import { formatRelativeDateTime } from '../../../formatting/dates.js';
 import { formatCount } from '../../../formatting/text.js';
 import { useDispatchWithToast } from '../../../hooks/useDispatchWithToast.js';
-import { LeadSummaryRow } from '../../follow-ups/components/LeadSummaryRow.jsx';
+import { LeadSummaryRow } from '../../leads/components/LeadSummaryRow.jsx';
 import { dismissSuggestion, restoreSuggestion } from '../calendarThunks.js';
 
 function describeReason({ lead, idleSince }, now) {

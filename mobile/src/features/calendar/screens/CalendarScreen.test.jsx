@@ -1,9 +1,9 @@
 import { AGENT_ID, buildFollowUp, buildLead } from '@leadlark/domain/testing/recordFactories';
 import { act, screen } from '@testing-library/react-native';
 import { ROUTES } from '../../../navigation/routeNames.js';
+import { getSyncedRecords } from '../../../testing/deviceActions.js';
 import { renderApp } from '../../../testing/renderApp.jsx';
-import { pressControl } from '../../../testing/screenActions.js';
-import { getSyncedRecords } from '../../follow-ups/testing/getSyncedRecords.js';
+import { pressButton, pressControl } from '../../../testing/screenActions.js';
 
 const TODAY_AT_15 = '2026-04-10T09:30:00.000Z';
 const TOMORROW_AT_10 = '2026-04-11T04:30:00.000Z';
@@ -38,7 +38,7 @@ describe('the grid', () => {
   test('lists the follow-ups of a tapped day', async () => {
     await renderCalendar({ followUps: [{ dueAt: '2026-04-20T04:30:00.000Z' }] });
 
-    await pressControl('button', 'Monday 20 April, 1 upcoming');
+    await pressButton('Monday 20 April, 1 upcoming');
 
     expect(queryButton('Asha Verma, Mon 20 Apr, 10:00')).toBeOnTheScreen();
   });
@@ -46,7 +46,7 @@ describe('the grid', () => {
   test('marks the days of the next month', async () => {
     await renderCalendar({ followUps: [{ dueAt: '2026-05-20T04:30:00.000Z' }] });
 
-    await pressControl('button', 'Next month');
+    await pressButton('Next month');
 
     expect(queryButton('Wednesday 20 May, 1 upcoming')).toBeOnTheScreen();
   });
@@ -54,7 +54,7 @@ describe('the grid', () => {
   test('collapses to 7 days', async () => {
     await renderCalendar();
 
-    await pressControl('button', 'April, show week');
+    await pressButton('April, show week');
 
     expect(screen.getAllByLabelText(/^\w+day \d+ /)).toHaveLength(7);
   });
@@ -98,7 +98,7 @@ describe('a follow-up', () => {
     const device = await renderCalendar({ followUps: [{ dueAt: TODAY_AT_15, type: 'meeting' }] });
     await pressControl('checkbox', /^Done/);
 
-    await pressControl('button', 'Tomorrow 10:00');
+    await pressButton('Tomorrow 10:00');
 
     expect(await getSyncedRecords(device, 'followUp')).toMatchObject([
       { state: 'done' },
@@ -127,19 +127,19 @@ describe('a follow-up', () => {
 
   test('is cancelled from its menu', async () => {
     const device = await renderCalendar();
-    await pressControl('button', /^Actions/);
+    await pressButton(/^Actions/);
 
-    await pressControl('button', 'Cancel follow-up');
+    await pressButton('Cancel follow-up');
 
     expect(await getSyncedRecords(device, 'followUp')).toMatchObject([{ state: 'cancelled' }]);
   });
 
   test('is added at 10:00 on the selected day', async () => {
     await renderCalendar({ followUps: [], date: '2026-04-11' });
-    await pressControl('button', 'Add follow-up');
+    await pressButton('Add follow-up');
     await pressControl('radio', 'Asha Verma');
 
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(queryButton('Asha Verma, Tomorrow, 10:00')).toBeOnTheScreen();
   });
@@ -147,7 +147,7 @@ describe('a follow-up', () => {
   test('opens the dialer', async () => {
     const { controls } = await renderCalendar();
 
-    await pressControl('button', 'Call Asha Verma');
+    await pressButton('Call Asha Verma');
 
     expect(controls.getOpenedUrls()).toEqual(['tel:+919800000001']);
   });
@@ -187,16 +187,16 @@ describe('a suggestion', () => {
   test('disappears after Dismiss', async () => {
     await renderCalendar({ followUps: [] });
 
-    await pressControl('button', /^Dismiss/);
+    await pressButton(/^Dismiss/);
 
     expect(queryButton(/^Accept/)).toBeNull();
   });
 
   test('returns when Dismiss is undone', async () => {
     await renderCalendar({ followUps: [] });
-    await pressControl('button', /^Dismiss/);
+    await pressButton(/^Dismiss/);
 
-    await pressControl('button', 'Undo');
+    await pressButton('Undo');
 
     expect(queryButton(/^Accept/)).toBeOnTheScreen();
   });

@@ -7,7 +7,7 @@ import { Chip } from '../../../design-system/components/Chip.jsx';
 import { ChoiceSheet } from '../../../design-system/components/ChoiceSheet.jsx';
 import { SectionHeader } from '../../../design-system/components/SectionHeader.jsx';
 import { spacing } from '../../../design-system/tokens/layout.js';
-import { getMemberName } from '../../activities/memberNames.js';
+import { getMemberName } from '../../organizations/memberNames.js';
 import { selectMembers, selectMembersByUserId } from '../../organizations/organizationSelectors.js';
 
 const EVERYONE_OPTION = { value: null, label: 'Everyone', icon: Users };

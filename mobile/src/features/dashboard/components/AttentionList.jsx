@@ -8,7 +8,7 @@ import { SettingsGroup } from '../../../design-system/components/SettingsGroup.j
 import { SettingsRow } from '../../../design-system/components/SettingsRow.jsx';
 import { spacing } from '../../../design-system/tokens/layout.js';
 import { formatCount } from '../../../formatting/text.js';
-import { getMemberName } from '../../activities/memberNames.js';
+import { getMemberName } from '../../organizations/memberNames.js';
 import {
   selectCanManageTeam,
   selectMembersByUserId,

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { MetricTile } from '../../../design-system/components/MetricTile.jsx';
 import { formatRelativeDay } from '../../../formatting/dates.js';
 import { formatInteger } from '../../../formatting/text.js';
-import { getMemberName } from '../../activities/memberNames.js';
+import { getMemberName } from '../../organizations/memberNames.js';
 import {
   selectCanManageTeam,
   selectMembersByUserId,

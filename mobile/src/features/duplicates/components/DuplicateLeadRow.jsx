@@ -2,7 +2,7 @@ import { LEAD_SOURCE_LABELS } from '@leadlark/domain/labels';
 import { useNavigation } from '@react-navigation/native';
 import { formatDate } from '../../../formatting/dates.js';
 import { ROUTES } from '../../../navigation/routeNames.js';
-import { LeadSummaryRow } from '../../follow-ups/components/LeadSummaryRow.jsx';
+import { LeadSummaryRow } from '../../leads/components/LeadSummaryRow.jsx';
 
 export function DuplicateLeadRow({ lead, now }) {
   const navigation = useNavigation();

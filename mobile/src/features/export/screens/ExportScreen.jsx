@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Banner } from '../../../design-system/components/Banner.jsx';
 import { FormContainer } from '../../../design-system/components/FormContainer.jsx';
+import { RadioGroup } from '../../../design-system/components/RadioGroup.jsx';
 import { ScreenContainer } from '../../../design-system/components/ScreenContainer.jsx';
 import { ScreenHeader } from '../../../design-system/components/ScreenHeader.jsx';
 import { formatCount } from '../../../formatting/text.js';
@@ -15,7 +16,6 @@ import { useNow } from '../../../hooks/useNow.js';
 import { selectHasCompletedFirstSync } from '../../../sync/syncSelectors.js';
 import { DateRangeField } from '../components/DateRangeField.jsx';
 import { ExportButton } from '../components/ExportButton.jsx';
-import { RadioGroup } from '../components/RadioGroup.jsx';
 import { createDefaultDateRange, resolveDateRange } from '../dateRanges.js';
 import { selectExportScopes } from '../exportSelectors.js';
 

@@ -10,10 +10,10 @@ import { DiscardChangesSheet } from '../../../forms/DiscardChangesSheet.jsx';
 import { SubmitErrorBanner } from '../../../forms/SubmitErrorBanner.jsx';
 import { useUnsavedForm } from '../../../forms/useUnsavedForm.js';
 import { useValidatedForm } from '../../../forms/useValidatedForm.js';
+import { LeadSummaryRow } from '../../leads/components/LeadSummaryRow.jsx';
 import { followUpFormSchema } from '../followUpFormSchema.js';
 import { editFollowUp, scheduleFollowUp } from '../followUpThunks.js';
 import { FollowUpFields } from './FollowUpFields.jsx';
-import { LeadSummaryRow } from './LeadSummaryRow.jsx';
 
 /** Edits followUp or, without it, creates a follow-up that starts with initialDueAt. */
 export function FollowUpForm({ lead, followUp, initialDueAt = null, onSaved }) {

@@ -1,8 +1,7 @@
 import { buildFollowUp, buildLead } from '@leadlark/domain/testing/recordFactories';
 import { screen } from '@testing-library/react-native';
-import { ROUTES } from '../../../navigation/routeNames.js';
-import { renderApp } from '../../../testing/renderApp.jsx';
-import { pressControl } from '../../../testing/screenActions.js';
+import { pressButton, pressControl } from '../../../testing/screenActions.js';
+import { renderLeadDetail } from '../../leads/testing/renderLeadDetail.js';
 
 const lead = buildLead();
 
@@ -11,27 +10,21 @@ beforeEach(() => {
   jest.useFakeTimers();
 });
 
-function renderLeadDetail(followUps) {
-  return renderApp({
-    records: { lead: [lead], followUp: followUps },
-    route: { name: ROUTES.leadDetail, params: { leadId: lead.id } },
-  });
-}
-
 test('lists a follow-up that is scheduled with three taps', async () => {
-  await renderLeadDetail([]);
+  await renderLeadDetail({ lead });
 
-  await pressControl('button', 'Schedule follow-up');
+  await pressButton('Schedule follow-up');
   await pressControl('radio', 'Tomorrow 10:00');
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(await screen.findByRole('button', { name: 'Call, Tomorrow, 10:00' })).toBeOnTheScreen();
 });
 
 test('lists a done follow-up on request', async () => {
-  await renderLeadDetail([buildFollowUp({ leadId: lead.id, state: 'done' })]);
+  const followUp = buildFollowUp({ leadId: lead.id, state: 'done' });
+  await renderLeadDetail({ lead, records: { followUp: [followUp] } });
 
-  await pressControl('button', 'Show 1 past follow-up');
+  await pressButton('Show 1 past follow-up');
 
   expect(screen.getByRole('checkbox', { name: /^Done: Call/ })).toBeChecked();
 });

@@ -1,9 +1,9 @@
 import { buildFollowUp, buildLead } from '@leadlark/domain/testing/recordFactories';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ROUTES } from '../../../navigation/routeNames.js';
+import { getSyncedRecords } from '../../../testing/deviceActions.js';
 import { renderApp } from '../../../testing/renderApp.jsx';
-import { pressControl } from '../../../testing/screenActions.js';
-import { getSyncedRecords } from '../testing/getSyncedRecords.js';
+import { pressButton, pressControl } from '../../../testing/screenActions.js';
 
 const lead = buildLead();
 
@@ -24,7 +24,7 @@ test('creates a follow-up with the chosen preset, type and note', async () => {
   await pressControl('radio', 'Meeting');
   fireEvent.changeText(screen.getByLabelText('Note'), 'Site visit');
 
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(await getSyncedRecords(device, 'followUp')).toMatchObject([
     { dueAt: '2026-04-11T04:30:00.000Z', type: 'meeting', note: 'Site visit' },
@@ -34,17 +34,17 @@ test('creates a follow-up with the chosen preset, type and note', async () => {
 test('asks for a time when none is chosen', async () => {
   await renderForm();
 
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(screen.getByText('Choose a date and time.')).toBeOnTheScreen();
 });
 
 test('refuses a past time', async () => {
   const { controls } = await renderForm();
-  await pressControl('button', 'Due, time');
+  await pressButton('Due, time');
   act(() => controls.confirmDateTimePicker(new Date('2026-04-10T11:59:00+05:30')));
 
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(screen.getByText('This time has already passed. Choose a later one.')).toBeOnTheScreen();
 });
@@ -54,7 +54,7 @@ test('edits the note of an overdue follow-up without a new time', async () => {
   const device = await renderForm(buildFollowUp({ leadId: lead.id, dueAt }));
   fireEvent.changeText(screen.getByLabelText('Note'), 'Ask about the subsidy');
 
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(await getSyncedRecords(device, 'followUp')).toMatchObject([
     { dueAt, note: 'Ask about the subsidy' },
@@ -65,7 +65,7 @@ test('reopens a cancelled follow-up that gets a new time', async () => {
   const device = await renderForm(buildFollowUp({ leadId: lead.id, state: 'cancelled' }));
   await pressControl('radio', 'In 1 hour');
 
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(await getSyncedRecords(device, 'followUp')).toMatchObject([{ state: 'scheduled' }]);
 });
@@ -76,7 +76,7 @@ test('keeps the note when storage is full', async () => {
   fireEvent.changeText(screen.getByLabelText('Note'), 'Site visit');
   controls.setStorageFull(true);
 
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(screen.getByText(/Couldn't save on this phone/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Site visit');

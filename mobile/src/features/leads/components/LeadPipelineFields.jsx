@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 import { FormChipGroup, FormSelectField } from '../../../design-system/components/FormFields.jsx';
-import { getMemberName } from '../../activities/memberNames.js';
+import { getMemberName } from '../../organizations/memberNames.js';
 import {
   selectCanManageTeam,
   selectMembersByUserId,

@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 import { Card } from '../../../design-system/components/Card.jsx';
 import { SettingsRow } from '../../../design-system/components/SettingsRow.jsx';
 import { showToast } from '../../../design-system/toast.js';
-import { usePaste } from '../../messages/usePaste.js';
+import { usePaste } from '../../../forms/usePaste.js';
 
 export function PasteLeadButton({ form, defaultCountry }) {
   const pasteLead = usePaste(text => {

@@ -7,9 +7,10 @@ import {
 import { act, screen } from '@testing-library/react-native';
 import { navigationRequested } from '../../../navigation/navigationSlice.js';
 import { ROUTES } from '../../../navigation/routeNames.js';
+import { getSyncedRecords } from '../../../testing/deviceActions.js';
 import { renderApp } from '../../../testing/renderApp.jsx';
 import { pressButton, pressControl } from '../../../testing/screenActions.js';
-import { getSyncedRecords, renderLeadDetail } from '../testing/leadScreens.js';
+import { renderLeadDetail } from '../testing/renderLeadDetail.js';
 
 describe('status', () => {
   test('a step adds the change to the timeline', async () => {

@@ -10,10 +10,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ROUTES } from '../../../navigation/routeNames.js';
 import { selectOutboxEntries } from '../../../sync/recordSelectors.js';
 import { createTestDevice } from '../../../testing/createTestDevice.js';
+import { getSyncedRecords, restartApp } from '../../../testing/deviceActions.js';
 import { renderApp } from '../../../testing/renderApp.jsx';
 import { deleteLead, saveLead } from '../leadThunks.js';
 import { fillField, pressButton, pressControl } from '../../../testing/screenActions.js';
-import { getSyncedRecords, restartApp } from '../testing/leadScreens.js';
 
 const NEW_LEAD_ROUTE = { name: ROUTES.leadForm };
 

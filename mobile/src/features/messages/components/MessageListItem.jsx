@@ -5,7 +5,7 @@ import { ThemedText } from '../../../design-system/components/ThemedText.jsx';
 import { spacing } from '../../../design-system/tokens/layout.js';
 import { formatRelativeDateTime } from '../../../formatting/dates.js';
 import { useNow } from '../../../hooks/useNow.js';
-import { getMemberName } from '../../activities/memberNames.js';
+import { getMemberName } from '../../organizations/memberNames.js';
 import { selectMembersByUserId } from '../../organizations/organizationSelectors.js';
 import { SyncMark } from '../../sync-status/components/SyncMark.jsx';
 import { MessageBubble } from './MessageBubble.jsx';

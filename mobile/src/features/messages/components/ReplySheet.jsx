@@ -15,10 +15,10 @@ import {
 import { IconButton } from '../../../design-system/components/IconButton.jsx';
 import { SubmitErrorBanner } from '../../../forms/SubmitErrorBanner.jsx';
 import { useFormDraft } from '../../../forms/useFormDraft.js';
+import { usePaste } from '../../../forms/usePaste.js';
 import { useValidatedForm } from '../../../forms/useValidatedForm.js';
 import { pastTimeField } from '../contactLogging.js';
 import { logReply } from '../messageThunks.js';
-import { usePaste } from '../usePaste.js';
 
 const replySchema = messageSchema.pick(['body', 'channel']).shape({ at: pastTimeField });
 const CHANNEL_OPTIONS = MESSAGE_CHANNELS.map(value => ({

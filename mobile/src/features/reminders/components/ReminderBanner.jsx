@@ -41,7 +41,7 @@ function selectMostSevereWarning(state) {
 }
 
 /** Renders nothing while reminders and alerts can arrive on time. */
-export function ReminderBanner({ style }) {
+export function ReminderBanner() {
   const navigation = useNavigation();
   const dispatchWithToast = useDispatchWithToast();
   const warning = useSelector(selectMostSevereWarning);
@@ -51,7 +51,7 @@ export function ReminderBanner({ style }) {
     return null;
   }
   return (
-    <View style={[styles.banners, style]}>
+    <View style={styles.banners}>
       {warning && (
         <Banner
           tone="amber"

@@ -8,6 +8,7 @@ import {
 } from '../../../notifications/testing/notificationDevice.js';
 import { createTestDevice } from '../../../testing/createTestDevice.js';
 import { renderDevice } from '../../../testing/renderApp.jsx';
+import { pressButton, pressControl } from '../../../testing/screenActions.js';
 
 /** configurePhone(controls) runs before the user signs in. */
 async function renderRoute(name, configurePhone) {
@@ -21,11 +22,6 @@ async function renderRoute(name, configurePhone) {
 
 function denyNotifications(controls) {
   controls.setNotificationPermission('denied');
-}
-
-async function pressControl(role, name) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
 }
 
 installFakeClock();
@@ -58,7 +54,7 @@ describe('the Calendar banner', () => {
   test('leads to Reminder check', async () => {
     await renderRoute(ROUTES.calendar, denyNotifications);
 
-    await pressControl('button', 'Fix');
+    await pressButton('Fix');
 
     expect(screen.getByLabelText('Notifications: Off')).toBeOnTheScreen();
   });
@@ -68,7 +64,7 @@ describe('the Calendar banner', () => {
       controls.setExactAlarmsAllowed(false),
     );
 
-    await pressControl('button', 'Allow');
+    await pressButton('Allow');
 
     expect(device.controls.getOpenedSettings()).toEqual(['alarms']);
   });
@@ -86,7 +82,7 @@ describe('Reminder check', () => {
   test('opens the system settings after a denial', async () => {
     const { controls } = await renderRoute(ROUTES.reminderCheck, denyNotifications);
 
-    await pressControl('button', 'Allow notifications');
+    await pressButton('Allow notifications');
 
     expect(controls.getOpenedSettings()).toEqual(['notifications']);
   });
@@ -96,7 +92,7 @@ describe('Reminder check', () => {
       controls.setBlockedChannels(['assignments']),
     );
 
-    await pressControl('button', 'Open notification settings');
+    await pressButton('Open notification settings');
 
     expect(device.controls.getOpenedSettings()).toEqual(['notifications']);
   });
@@ -119,7 +115,7 @@ describe('Reminder check', () => {
   test('never shows autostart as confirmed', async () => {
     await renderRoute(ROUTES.reminderCheck, controls => controls.setHasPowerManagerSettings(true));
 
-    await pressControl('button', 'Open autostart settings');
+    await pressButton('Open autostart settings');
 
     expect(screen.getByLabelText('Autostart: Check yourself')).toBeOnTheScreen();
   });
@@ -127,7 +123,7 @@ describe('Reminder check', () => {
   test('schedules a test reminder on the channel of real reminders', async () => {
     const { controls } = await renderRoute(ROUTES.reminderCheck);
 
-    await pressControl('button', 'Send a test reminder');
+    await pressButton('Send a test reminder');
 
     expect(controls.getScheduledNotifications()).toMatchObject([
       { title: 'Test reminder', channel: 'reminders' },
@@ -137,7 +133,7 @@ describe('Reminder check', () => {
   test('says why a test reminder cannot be sent', async () => {
     await renderRoute(ROUTES.reminderCheck, denyNotifications);
 
-    await pressControl('button', 'Send a test reminder');
+    await pressButton('Send a test reminder');
 
     expect(await screen.findByText('Allow notifications first.')).toBeOnTheScreen();
   });
@@ -159,7 +155,7 @@ describe('Notification settings', () => {
   test('shows a summary time that is chosen offline', async () => {
     const { controls } = await renderRoute(ROUTES.notificationSettings);
     await act(async () => controls.setAirplaneMode(true));
-    await pressControl('button', 'Summary time');
+    await pressButton('Summary time');
 
     await act(async () => controls.confirmDateTimePicker(new Date(2026, 3, 20, 7, 30)));
 

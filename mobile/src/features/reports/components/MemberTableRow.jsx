@@ -5,7 +5,7 @@ import { Badge } from '../../../design-system/components/Badge.jsx';
 import { ThemedText } from '../../../design-system/components/ThemedText.jsx';
 import { useThemedStyles } from '../../../design-system/hooks/useThemedStyles.js';
 import { formatInteger } from '../../../formatting/text.js';
-import { getMemberName } from '../../activities/memberNames.js';
+import { getMemberName } from '../../organizations/memberNames.js';
 import { selectMembersByUserId } from '../../organizations/organizationSelectors.js';
 import { useDrillDown } from '../useDrillDown.js';
 import { Figure } from './Figure.jsx';

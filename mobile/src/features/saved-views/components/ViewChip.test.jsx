@@ -6,9 +6,9 @@ import {
   OWNER_ID,
 } from '@leadlark/domain/testing/recordFactories';
 import { screen } from '@testing-library/react-native';
+import { getSyncedRecords } from '../../../testing/deviceActions.js';
 import { renderApp } from '../../../testing/renderApp.jsx';
 import { fillField, pressButton, pressControl } from '../../../testing/screenActions.js';
-import { getSyncedRecords } from '../../follow-ups/testing/getSyncedRecords.js';
 
 const SAVED_VIEW = {
   id: '00000000-0000-4000-8000-0000000000f1',

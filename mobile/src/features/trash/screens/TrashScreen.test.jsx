@@ -1,9 +1,9 @@
 import { AGENT_ID, buildLead } from '@leadlark/domain/testing/recordFactories';
 import { screen } from '@testing-library/react-native';
 import { ROUTES } from '../../../navigation/routeNames.js';
+import { getSyncedRecords } from '../../../testing/deviceActions.js';
 import { renderApp } from '../../../testing/renderApp.jsx';
 import { pressControl } from '../../../testing/screenActions.js';
-import { getSyncedRecords } from '../../follow-ups/testing/getSyncedRecords.js';
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2026-05-01T06:30:00.000Z') });

@@ -4,7 +4,7 @@ import { rowStyles } from '../../../design-system/components/rowStyles.js';
 import { ScalePressable } from '../../../design-system/components/ScalePressable.jsx';
 import { ThemedText } from '../../../design-system/components/ThemedText.jsx';
 import { spacing } from '../../../design-system/tokens/layout.js';
-import { LeadStatusBadge } from '../../leads/components/LeadStatusBadge.jsx';
+import { LeadStatusBadge } from './LeadStatusBadge.jsx';
 
 /** The status badge wraps under the name on a narrow screen or with large text. */
 export function LeadSummaryRow({ lead, description, onPress, style }) {

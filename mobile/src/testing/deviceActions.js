@@ -1,15 +1,5 @@
-import { buildLead } from '@leadlark/domain/testing/recordFactories';
 import { act, screen } from '@testing-library/react-native';
-import { ROUTES } from '../../../navigation/routeNames.js';
-import { renderApp, renderDevice } from '../../../testing/renderApp.jsx';
-
-export function renderLeadDetail({ lead = buildLead(), records, userId } = {}) {
-  return renderApp({
-    userId,
-    records: { lead: [lead], ...records },
-    route: { name: ROUTES.leadDetail, params: { leadId: lead.id } },
-  });
-}
+import { renderDevice } from './renderApp.jsx';
 
 export async function returnToApp(device) {
   await act(async () => device.controls.returnToApp());
@@ -25,6 +15,7 @@ export async function restartApp(device, route) {
   await renderDevice(device, route);
 }
 
+/** Returns the server's records of entity after device has synced. */
 export async function getSyncedRecords(device, entity) {
   await act(() => device.sync());
   return device.server.getRecords(entity);

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { FieldContainer } from '../../../design-system/components/FieldContainer.jsx';
-import { OptionRow } from '../../../design-system/components/OptionRow.jsx';
-import { SettingsGroup } from '../../../design-system/components/SettingsGroup.jsx';
+import { FieldContainer } from './FieldContainer.jsx';
+import { OptionRow } from './OptionRow.jsx';
+import { SettingsGroup } from './SettingsGroup.jsx';
 
 export function RadioGroup({ label, hint, options, value, onChange }) {
   return (

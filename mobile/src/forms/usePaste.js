@@ -1,5 +1,5 @@
-import { useRuntime } from '../../app/RuntimeContext.js';
-import { showToast } from '../../design-system/toast.js';
+import { useRuntime } from '../app/RuntimeContext.js';
+import { showToast } from '../design-system/toast.js';
 
 /** Returns a press handler that calls onPaste with the clipboard's text, or says that there is none. */
 export function usePaste(onPaste) {
