@@ -47,6 +47,9 @@ export function createInMemoryOrganization(orgId) {
   }
 
   function serializeRecord({ entity, record }, actor) {
+    if (entity === 'lead' || entity === 'followUp') {
+      return { fieldUpdatedAt: {}, ...record };
+    }
     const { fieldUpdatedAt, ...fields } = record;
     if (entity === 'organization' && !canManageOrganization(actor)) {
       return { ...fields, inviteCode: null, inviteExpiresAt: null };

@@ -58,6 +58,7 @@ function defineContractTests(startTarget) {
         deletedAt: null,
         mergedIntoId: null,
         erased: false,
+        fieldUpdatedAt: {},
       },
     ]);
   });

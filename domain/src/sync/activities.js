@@ -9,6 +9,7 @@
  * - followup_done: { followUpId, type }
  * - deleted, restored: {}
  * - merged: { name, phone } of the lead that was merged into this one
+ * - enquiry: { name, email, message }
  * - conflict: { entity, reason, overwrittenValues, keptValues }
  */
 export function saveActivity(workingSet, item, context, { id, leadId, kind, detail = {}, at }) {

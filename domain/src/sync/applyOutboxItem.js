@@ -47,6 +47,7 @@ export function applyOutboxItem(workingSet, item, context) {
     values,
     previousValues: item.previousValues ?? {},
     bulk: item.bulk ?? null,
+    usesServerTime: item.usesServerTime ?? false,
   };
   return handlers[item.op](workingSet, unpackedItem, context);
 }

@@ -28,11 +28,25 @@ export function getFieldUpdatedAt(record, field) {
   return record.fieldUpdatedAt?.[field] ?? record.createdAt ?? '';
 }
 
+/**
+ * An earlier edit can replace a later one whose value its author saw. It then counts as slightly later,
+ * so that the copies on two devices can be ordered after a database restore.
+ */
+function getNextFieldUpdatedAt(record, { field, value, updatedAt }) {
+  const previousUpdatedAt = getFieldUpdatedAt(record, field);
+  if (updatedAt >= previousUpdatedAt) {
+    return updatedAt;
+  }
+  return areFieldValuesEqual(record[field], value)
+    ? previousUpdatedAt
+    : new Date(Date.parse(previousUpdatedAt) + 1).toISOString();
+}
+
 /** Returns record with values applied, and with the edit time of each of those fields. */
 export function applyFieldValues(record, values, updatedAt) {
   const fieldUpdatedAt = { ...record.fieldUpdatedAt };
-  for (const field of Object.keys(values)) {
-    fieldUpdatedAt[field] = getLaterTimestamp(fieldUpdatedAt[field] ?? null, updatedAt);
+  for (const [field, value] of Object.entries(values)) {
+    fieldUpdatedAt[field] = getNextFieldUpdatedAt(record, { field, value, updatedAt });
   }
   return {
     ...record,

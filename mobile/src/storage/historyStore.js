@@ -60,6 +60,10 @@ export function createHistoryStore(database) {
     return keysByLeadId.get(leadId) ?? [];
   }
 
+  function listAllKeys() {
+    return Array.from(keysByLeadId.values()).flat();
+  }
+
   function runWithIndex(task) {
     return database.runExclusive(async () => {
       if (!keysByLeadId) {
@@ -121,6 +125,10 @@ export function createHistoryStore(database) {
     });
   }
 
+  function readAll() {
+    return runWithIndex(async () => splitByEntity(await readRows(listAllKeys())));
+  }
+
   function readByLeadIds(leadIds) {
     return runWithIndex(async () => splitByEntity(await readRows(leadIds.flatMap(getLeadKeys))));
   }
@@ -128,12 +136,10 @@ export function createHistoryStore(database) {
   /** start is inclusive and end is exclusive. */
   function readByPeriod({ start, end }) {
     return runWithIndex(async () => {
-      const keys = Array.from(keysByLeadId.values())
-        .flat()
-        .filter(key => {
-          const month = key.split('/')[1];
-          return month >= getMonth(start) && month <= getMonth(end);
-        });
+      const keys = listAllKeys().filter(key => {
+        const month = key.split('/')[1];
+        return month >= getMonth(start) && month <= getMonth(end);
+      });
       return splitByEntity((await readRows(keys)).filter(row => row.at >= start && row.at < end));
     });
   }
@@ -145,5 +151,5 @@ export function createHistoryStore(database) {
     });
   }
 
-  return { saveRows, removeLeads, readByLeadIds, readByPeriod, clear };
+  return { saveRows, removeLeads, readAll, readByLeadIds, readByPeriod, clear };
 }

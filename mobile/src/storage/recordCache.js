@@ -68,12 +68,15 @@ export function createRecordCache(database, history) {
     });
   }
 
-  /** The checkpoint is cleared last, so that an interrupted reset is repeated. */
+  /**
+   * The checkpoint is reset first, so that no cursor outlives the rows before it, and so that storage
+   * that accepts no writes keeps its rows.
+   */
   async function clear() {
+    await updateCheckpoint(INITIAL_CHECKPOINT);
     await history.clear();
     await database.runExclusive(() => database.clear());
     collections = createCollections(database);
-    checkpoint = INITIAL_CHECKPOINT;
   }
 
   /** Returns a Map of rows by id for each entity, in the same object until the next change. */

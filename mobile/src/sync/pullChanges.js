@@ -7,10 +7,12 @@ function countRows({ changes, removedLeadIds }) {
   return Object.values(changes).reduce((count, rows) => count + rows.length, removedLeadIds.length);
 }
 
-async function fetchPage(apiClient, replica) {
+async function fetchPage(apiClient, replica, acknowledgedAt) {
   const { cursor, snapshotAt } = replica.cache.getCheckpoint();
   const { data } = await apiClient.get('/sync', {
-    params: cursor === null ? {} : { since: cursor, snapshotAt },
+    params: cursor === null ? { acknowledgedAt } : { since: cursor, snapshotAt, acknowledgedAt },
+    // Repeats the name for each element of an array, without brackets.
+    paramsSerializer: { indexes: null },
     headers: { 'X-Org-Id': replica.orgId },
     signal: replica.signal,
     timeout: PULL_TIMEOUT_MS,
@@ -18,12 +20,18 @@ async function fetchPage(apiClient, replica) {
   return data;
 }
 
-/** Pulls and persists every page, and calls onPage({ rowCount, isFullPullStart }) after each. */
-export async function pullChanges(apiClient, replica, onPage) {
-  let page;
+/**
+ * Pulls and persists every page, and calls onPage({ rowCount, isFullPullStart }) after each.
+ * acknowledgementTimes, from the batches just sent, let the server report a restore that has undone
+ * them. Resolves to `{ wasDatabaseRestored }`.
+ */
+export async function pullChanges(apiClient, replica, onPage, acknowledgementTimes = []) {
+  let wasDatabaseRestored = false;
+  let page = null;
   do {
-    page = await fetchPage(apiClient, replica);
+    page = await fetchPage(apiClient, replica, page === null ? acknowledgementTimes : []);
     if (page.resetReason === 'database_restored') {
+      wasDatabaseRestored = true;
       await saveRecoveryCandidates(replica);
     }
     // Without a cursor, the cache can still hold part of an interrupted first page.
@@ -35,4 +43,5 @@ export async function pullChanges(apiClient, replica, onPage) {
     onPage({ rowCount: countRows(page), isFullPullStart });
   } while (page.hasMore);
   await confirmRecoveredRecords(replica);
+  return { wasDatabaseRestored };
 }

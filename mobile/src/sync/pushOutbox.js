@@ -41,28 +41,31 @@ async function requestResults(apiClient, replica, batch) {
       { items: batch.map(entry => entry.item), sentAt: new Date().toISOString() },
       { headers: { 'X-Org-Id': replica.orgId }, signal: replica.signal },
     );
-    return data.results;
+    return data;
   } catch (error) {
     if (ACCESS_ERROR_CODES.includes(error.code)) {
       throw error;
     }
     if (isRefusal(error)) {
       const { code, message } = error;
-      return batch.map(({ id }) => ({ id, status: 'rejected', error: { code, message } }));
+      return {
+        results: batch.map(({ id }) => ({ id, status: 'rejected', error: { code, message } })),
+      };
     }
     await updateEntries(replica, batch, entry => ({ ...entry, attempts: entry.attempts + 1 }));
     throw error;
   }
 }
 
-/** Sends batch, records its rejections, and returns the ids of the entries that were accepted. */
+/** Sends batch and records its rejections. Returns `{ acceptedIds, acknowledgedAt }`. */
 export async function pushBatch(apiClient, replica, batch) {
-  const results = await requestResults(apiClient, replica, batch);
+  const { results, acknowledgedAt } = await requestResults(apiClient, replica, batch);
   const rejections = results.filter(result => result.status === 'rejected');
   const errorsById = new Map(rejections.map(({ id, error }) => [id, error]));
   await updateEntries(replica, rejections, entry => ({
     ...entry,
     lastError: errorsById.get(entry.id),
   }));
-  return results.filter(result => result.status !== 'rejected').map(result => result.id);
+  const acceptedIds = results.filter(({ status }) => status !== 'rejected').map(({ id }) => id);
+  return { acceptedIds, acknowledgedAt };
 }

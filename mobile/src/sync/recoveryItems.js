@@ -1,76 +1,126 @@
+// A record is uploaded as the edits that the server has lost, each with its original time. The server
+// then resolves every field by itself, and derives createdAt, convertedAt and completedAt again.
+import { HISTORY_ENTITIES } from '@leadlark/domain/constants';
 import { canChangeLeadStatus } from '@leadlark/domain/leadStatus';
-import { canManageOrganization } from '@leadlark/domain/permissions';
+import { canDeleteLead, canManageOrganization } from '@leadlark/domain/permissions';
+import { getFieldUpdatedAt } from '@leadlark/domain/sync/fieldConflicts';
 import { listWritableFields } from '@leadlark/domain/sync/validateOutboxItem';
 import { v4 as createUuid } from 'uuid';
+import { isFieldLost, listLostFields } from './lostFields.js';
 
 /** Recovered records carry the server's times, which must not be corrected for this device's clock. */
 function createItem(entity, op, payload) {
   return { id: createUuid(), entity, op, payload, usesServerTime: true };
 }
 
-function getWritableValues(entity, record) {
-  return Object.fromEntries(listWritableFields(entity).map(field => [field, record[field]]));
+function buildCreationItem(entity, record) {
+  const values = Object.fromEntries(
+    listWritableFields(entity).map(field => [field, record[field]]),
+  );
+  const updatedAt = record.createdAt ?? record.at;
+  return createItem(entity, 'upsert', { id: record.id, ...values, updatedAt });
+}
+
+/** Returns one payload for each time at which record had an edit that baseRecord lacks. */
+function buildEditPayloads(entity, record, baseRecord) {
+  const payloadsByTime = new Map();
+  const lostFields = listLostFields(entity, record, baseRecord);
+  for (const field of lostFields.filter(name => record[name] !== undefined)) {
+    const updatedAt = getFieldUpdatedAt(record, field);
+    const payload = payloadsByTime.get(updatedAt) ?? { id: record.id, updatedAt };
+    payloadsByTime.set(updatedAt, { ...payload, [field]: record[field] });
+  }
+  return Array.from(payloadsByTime.values());
 }
 
 /** Leaves out the references that the restored database lacks or that actor may not set. */
-function getLeadValues(lead, { records, actor }) {
-  const { assigneeId, ...values } = getWritableValues('lead', lead);
+function removeInvalidReferences(lead, { records, actor }) {
   const isAssignable =
-    assigneeId === null ||
+    lead.assigneeId === null ||
     Array.from(records.membership.values()).some(
-      member => member.userId === assigneeId && member.active && !member.departed,
+      member => member.userId === lead.assigneeId && member.active && !member.departed,
     );
   return {
-    ...values,
-    ...(canManageOrganization(actor) && isAssignable && { assigneeId }),
+    ...lead,
+    assigneeId: canManageOrganization(actor) && isAssignable ? lead.assigneeId : undefined,
     categoryId: records.category.has(lead.categoryId) ? lead.categoryId : null,
     tagIds: lead.tagIds.filter(tagId => records.tag.has(tagId)),
   };
 }
 
-/** The server derives createdAt, convertedAt and lostAt from an item's time, so each gets an item. */
-function buildLeadItems(lead, context) {
-  const serverLead = context.records.lead.get(lead.id);
-  const { id, name, phone, source, status, createdAt, updatedAt } = lead;
-  const values = getLeadValues(lead, context);
-  const closedAt = lead.convertedAt ?? lead.lostAt;
-  const payloads = [];
-  if (!serverLead) {
-    payloads.push({ id, name, phone, source, assigneeId: values.assigneeId, updatedAt: createdAt });
-  } else if (!canChangeLeadStatus(serverLead.status, status)) {
-    payloads.push({ id, status: 'contacted', updatedAt: closedAt ?? updatedAt });
-  }
-  if (closedAt && serverLead?.status !== status) {
-    payloads.push({ id, status, updatedAt: closedAt });
-  }
-  payloads.push({ id, ...values, updatedAt });
-
-  const items = payloads.map(payload => createItem('lead', 'upsert', payload));
-  return serverLead?.deleted ? [createItem('lead', 'restore', { id, updatedAt }), ...items] : items;
+function getInitialLead(lead) {
+  return { ...lead, status: 'new', lostReason: null, fieldUpdatedAt: {} };
 }
 
-function buildChildItem({ entity, record }) {
-  const values = getWritableValues(entity, record);
-  const updatedAt = record.updatedAt ?? record.at;
-  return createItem(entity, 'upsert', { id: record.id, ...values, updatedAt });
+function buildLeadEditItems(lead, serverLead = getInitialLead(lead)) {
+  const payloads = buildEditPayloads('lead', lead, serverLead);
+  const statusEdit = payloads.find(payload => payload.status);
+  if (statusEdit && !canChangeLeadStatus(serverLead.status, lead.status)) {
+    payloads.unshift({ id: lead.id, status: 'contacted', updatedAt: statusEdit.updatedAt });
+  }
+  return payloads.map(payload => createItem('lead', 'upsert', payload));
+}
+
+function buildFollowUpItems(followUp, serverFollowUp) {
+  const baseFollowUp = serverFollowUp ?? { ...followUp, state: 'scheduled', fieldUpdatedAt: {} };
+  const editItems = buildEditPayloads('followUp', followUp, baseFollowUp).map(payload =>
+    createItem('followUp', 'upsert', { ...payload, leadId: baseFollowUp.leadId }),
+  );
+  return serverFollowUp ? editItems : [buildCreationItem('followUp', baseFollowUp), ...editItems];
+}
+
+/** Whether the server lacks the latest deletion, merge or restoration of lead, and actor may repeat it. */
+function canRecoverTrashState(lead, { records, actor }) {
+  const serverLead = records.lead.get(lead.id);
+  if (lead.mergedIntoId) {
+    return canManageOrganization(actor) && !serverLead?.mergedIntoId;
+  }
+  if (!serverLead) {
+    return lead.fieldUpdatedAt?.deleted !== undefined;
+  }
+  return (
+    !serverLead.mergedIntoId &&
+    canDeleteLead(actor, serverLead) &&
+    isFieldLost(lead, serverLead, 'deleted')
+  );
+}
+
+function buildTrashItem(op, lead) {
+  const { id, mergedIntoId } = lead;
+  return createItem('lead', op, {
+    id,
+    mergedIntoId,
+    updatedAt: getFieldUpdatedAt(lead, 'deleted'),
+  });
 }
 
 /**
- * Returns the outbox items that bring recoveredRecords back, in dependency order.
- * context is `{ records, actor }`, where records are the server's.
+ * Returns the outbox items that bring recoveredRecords back, in dependency order: a lead is out of the
+ * trash while its edits arrive. context is `{ records, actor }`, where records are the server's.
  */
 export function buildRecoveryItems(recoveredRecords, context) {
-  const leads = recoveredRecords
-    .filter(({ entity }) => entity === 'lead')
-    .map(({ record }) => record);
-  const mergedLeads = leads.filter(lead => lead.mergedIntoId);
-  const deletedLeads = leads.filter(lead => lead.deleted && !lead.mergedIntoId);
+  const { records } = context;
+  const listRecovered = entity =>
+    recoveredRecords.filter(entry => entry.entity === entity).map(entry => entry.record);
+  const leads = listRecovered('lead').map(lead => removeInvalidReferences(lead, context));
+  const newLeads = leads.filter(lead => !records.lead.has(lead.id));
+  const trashLeads = leads.filter(lead => canRecoverTrashState(lead, context));
+  const restoredLeads = trashLeads.filter(
+    lead => !lead.deleted || records.lead.get(lead.id)?.deleted,
+  );
+  const mergedLeads = trashLeads.filter(lead => lead.mergedIntoId);
+  const deletedLeads = trashLeads.filter(lead => lead.deleted && !lead.mergedIntoId);
   return [
-    ...leads.flatMap(lead => buildLeadItems(lead, context)),
-    ...mergedLeads.map(({ id, mergedIntoId, updatedAt }) =>
-      createItem('lead', 'merge', { id, mergedIntoId, updatedAt }),
+    ...newLeads.map(lead => buildCreationItem('lead', getInitialLead(lead))),
+    ...restoredLeads.map(lead => buildTrashItem('restore', lead)),
+    ...leads.flatMap(lead => buildLeadEditItems(lead, records.lead.get(lead.id))),
+    ...mergedLeads.map(lead => buildTrashItem('merge', lead)),
+    ...listRecovered('followUp').flatMap(followUp =>
+      buildFollowUpItems(followUp, records.followUp.get(followUp.id)),
     ),
-    ...recoveredRecords.filter(({ entity }) => entity !== 'lead').map(buildChildItem),
-    ...deletedLeads.map(({ id, updatedAt }) => createItem('lead', 'delete', { id, updatedAt })),
+    ...HISTORY_ENTITIES.flatMap(entity =>
+      listRecovered(entity).map(row => buildCreationItem(entity, row)),
+    ),
+    ...deletedLeads.map(lead => buildTrashItem('delete', lead)),
   ];
 }

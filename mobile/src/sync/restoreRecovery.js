@@ -1,7 +1,6 @@
 // After a database restore, this device may hold the only copy of recent work. Its cache is copied
 // aside before the reset; once the full pull is complete, what the server has is dropped again.
-import { areFieldValuesEqual } from '@leadlark/domain/sync/fieldConflicts';
-import { listWritableFields } from '@leadlark/domain/sync/validateOutboxItem';
+import { isFieldLost, listLostFields } from './lostFields.js';
 
 function createCandidates(entity, records) {
   return records.map(record => ({
@@ -21,7 +20,7 @@ function isNewerThanSaved(candidate, savedCandidates) {
 export async function saveRecoveryCandidates(replica) {
   const records = replica.cache.getRecords();
   const leads = Array.from(records.lead.values()).filter(lead => !lead.erased);
-  const { messages, activities } = await replica.history.readByLeadIds(leads.map(({ id }) => id));
+  const { messages, activities } = await replica.history.readAll();
   const candidates = [
     ...createCandidates('lead', leads),
     ...createCandidates('followUp', Array.from(records.followUp.values())),
@@ -36,22 +35,17 @@ export async function saveRecoveryCandidates(replica) {
   }));
 }
 
-/**
- * A newer serverRecord can still lack an edit of another field, so any difference counts. The server
- * resolves the upload field by field and keeps its newer values.
- */
 function hasLostValues(entity, record, serverRecord) {
   if (!serverRecord) {
     return true;
   }
-  if (serverRecord.deleted) {
-    return !record.deleted && record.updatedAt > serverRecord.updatedAt;
+  if (serverRecord.erased) {
+    return false;
   }
-  if (record.deleted) {
-    return record.updatedAt >= serverRecord.updatedAt;
-  }
-  return listWritableFields(entity).some(
-    field => !areFieldValuesEqual(record[field], serverRecord[field]),
+  return (
+    Boolean(record.mergedIntoId && !serverRecord.mergedIntoId) ||
+    isFieldLost(record, serverRecord, 'deleted') ||
+    listLostFields(entity, record, serverRecord).length > 0
   );
 }
 
@@ -61,9 +55,7 @@ export async function confirmRecoveredRecords(replica) {
     return;
   }
   const records = replica.cache.getRecords();
-  const { messages, activities } = await replica.history.readByLeadIds(
-    Array.from(records.lead.keys()),
-  );
+  const { messages, activities } = await replica.history.readAll();
   const historyIds = new Set(messages.concat(activities).map(row => row.id));
   const isLost = ({ entity, record }) =>
     records[entity]

@@ -6,20 +6,24 @@ import { publishReplica, syncStatusChanged } from './replicasSlice.js';
 const MAX_BATCHES_PER_ROUND = 10;
 
 async function pushBatches(apiClient, replica) {
-  const acknowledgedIds = new Set();
+  const acknowledgements = { ids: new Set(), times: [] };
   try {
     for (let batchCount = 0; batchCount < MAX_BATCHES_PER_ROUND; batchCount += 1) {
-      const batch = getNextBatch(replica, acknowledgedIds);
+      const batch = getNextBatch(replica, acknowledgements.ids);
       if (batch.length === 0) {
-        return { acknowledgedIds, hasMore: false };
+        return { acknowledgements, hasMore: false };
       }
-      (await pushBatch(apiClient, replica, batch)).forEach(id => acknowledgedIds.add(id));
+      const { acceptedIds, acknowledgedAt } = await pushBatch(apiClient, replica, batch);
+      acceptedIds.forEach(id => acknowledgements.ids.add(id));
+      if (acknowledgedAt) {
+        acknowledgements.times.push(acknowledgedAt);
+      }
     }
-    return { acknowledgedIds, hasMore: true };
+    return { acknowledgements, hasMore: true };
   } catch (error) {
     // A server that fails on the outbox may still answer a pull.
     if (error.status >= 500) {
-      return { acknowledgedIds, hasMore: false, serverError: error };
+      return { acknowledgements, hasMore: false, serverError: error };
     }
     throw error;
   }
@@ -30,18 +34,25 @@ async function pushBatches(apiClient, replica) {
  * not stored: after an interruption the entry is sent again, which the server treats as a repeat,
  * and which also brings it back if the database was restored in between.
  */
-async function pullAndRemoveEntries({ apiClient, dispatch }, replica, acknowledgedIds) {
+async function pullAndRemoveEntries({ apiClient, dispatch }, replica, acknowledgements) {
   let pulledRowCount = 0;
+
+  function handlePage({ rowCount, isFullPullStart }) {
+    pulledRowCount += rowCount;
+    dispatch(syncStatusChanged({ orgId: replica.orgId, pulledRowCount }));
+    // Publishing copies the cache, so doing it for every page would make a full pull quadratic.
+    if (isFullPullStart) {
+      dispatch(publishReplica(replica, { hasHistoryChanged: true }));
+    }
+  }
+
   try {
-    await pullChanges(apiClient, replica, ({ rowCount, isFullPullStart }) => {
-      pulledRowCount += rowCount;
-      dispatch(syncStatusChanged({ orgId: replica.orgId, pulledRowCount }));
-      // Publishing copies the cache, so doing it for every page would make a full pull quadratic.
-      if (isFullPullStart) {
-        dispatch(publishReplica(replica, { hasHistoryChanged: true }));
-      }
-    });
-    await replica.outbox.commit({ removedIds: Array.from(acknowledgedIds) });
+    const pull = await pullChanges(apiClient, replica, handlePage, acknowledgements.times);
+    // The acknowledgements may have come from the database that the restore has replaced.
+    if (!pull.wasDatabaseRestored) {
+      await replica.outbox.commit({ removedIds: Array.from(acknowledgements.ids) });
+    }
+    return pull;
   } finally {
     dispatch(publishReplica(replica, { hasHistoryChanged: pulledRowCount > 0 }));
   }
@@ -49,12 +60,22 @@ async function pullAndRemoveEntries({ apiClient, dispatch }, replica, acknowledg
 
 /** Pushes the outbox of replica in order and pulls the server's changes. Throws on failure. */
 export async function syncReplica({ apiClient, dispatch }, replica) {
-  let push;
+  let restoreCount = 0;
+  let hasUnsentEntries;
   do {
-    push = await pushBatches(apiClient, replica);
-    await pullAndRemoveEntries({ apiClient, dispatch }, replica, push.acknowledgedIds);
+    const push = await pushBatches(apiClient, replica);
+    const pull = await pullAndRemoveEntries(
+      { apiClient, dispatch },
+      replica,
+      push.acknowledgements,
+    );
     if (push.serverError) {
       throw push.serverError;
     }
-  } while (push.hasMore);
+    restoreCount += Number(pull.wasDatabaseRestored);
+    // After a second restore in one sync, the entries wait for the next sync, which bounds this loop.
+    hasUnsentEntries = pull.wasDatabaseRestored
+      ? restoreCount === 1 && replica.outbox.getSnapshot().size > 0
+      : push.hasMore;
+  } while (hasUnsentEntries);
 }

@@ -1,10 +1,12 @@
 import { MAX_BATCH_SIZE, MAX_PAGE_SIZE } from '@leadlark/domain/limits';
 import { array, number, object, string } from 'yup';
 import { findDuplicateLeads } from '../services/duplicateLeadService.js';
-import { applyOutboxBatch } from '../services/outboxService.js';
+import { applyOutboxBatch, getAcknowledgementTime } from '../services/outboxService.js';
 import { pullChanges } from '../services/pullService.js';
 import { parseSyncTimestamp } from '../services/syncTimestamps.js';
 import { validateInput } from './validateInput.js';
+
+const MAX_ACKNOWLEDGEMENT_COUNT = 20;
 
 const syncTimestampField = string()
   .nullable()
@@ -12,7 +14,7 @@ const syncTimestampField = string()
   .transform(value => (value === '' ? null : (parseSyncTimestamp(value) ?? value)))
   .test({
     name: 'isoTime',
-    message: 'must be an ISO 8601 time with an offset',
+    message: 'must be an ISO 8601 time',
     skipAbsent: true,
     test: value => parseSyncTimestamp(value) !== null,
   });
@@ -20,6 +22,7 @@ const syncTimestampField = string()
 const pullQuerySchema = object({
   since: syncTimestampField,
   snapshotAt: syncTimestampField,
+  acknowledgedAt: array(syncTimestampField.required()).ensure().max(MAX_ACKNOWLEDGEMENT_COUNT),
   limit: number().integer().min(1).max(MAX_PAGE_SIZE).default(MAX_PAGE_SIZE),
 });
 
@@ -46,7 +49,9 @@ export function createSyncController(dependencies) {
 
     async applyOutboxBatch(request, response) {
       const batch = validateInput(outboxBatchSchema, request.body);
-      response.json({ results: await applyOutboxBatch(dependencies, request.membership, batch) });
+      const results = await applyOutboxBatch(dependencies, request.membership, batch);
+      const acknowledgedAt = await getAcknowledgementTime(dependencies, request.membership);
+      response.json({ results, acknowledgedAt });
     },
 
     async findDuplicateLeads(request, response) {

@@ -1,13 +1,19 @@
 // Reads records as the domain engine needs them: with the edit times of their fields.
 import { RECORD_TABLES } from './recordTables.js';
 
-const ENTITIES_WITHOUT_EDIT_TIMES = ['message', 'activity', 'membership'];
+const ENTITIES_WITH_UNSENT_EDIT_TIMES = [
+  'category',
+  'tag',
+  'template',
+  'savedView',
+  'organization',
+];
 
 function selectRecords(entity) {
   const { table, orgColumn, columns } = RECORD_TABLES[entity];
-  const editTimes = ENTITIES_WITHOUT_EDIT_TIMES.includes(entity)
-    ? ''
-    : ', field_updated_at AS "fieldUpdatedAt"';
+  const editTimes = ENTITIES_WITH_UNSENT_EDIT_TIMES.includes(entity)
+    ? ', field_updated_at AS "fieldUpdatedAt"'
+    : '';
   return `SELECT ${columns}${editTimes} FROM ${table} WHERE ${orgColumn} = $1`;
 }
 

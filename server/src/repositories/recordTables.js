@@ -12,7 +12,7 @@ export const RECORD_TABLES = {
       to_iso_string(converted_at) AS "convertedAt", converted_by AS "convertedBy",
       to_iso_string(lost_at) AS "lostAt", to_iso_string(created_at) AS "createdAt",
       to_iso_string(updated_at) AS "updatedAt", deleted, to_iso_string(deleted_at) AS "deletedAt",
-      merged_into_id AS "mergedIntoId", erased`,
+      merged_into_id AS "mergedIntoId", erased, field_updated_at AS "fieldUpdatedAt"`,
   },
   followUp: {
     table: 'follow_ups',
@@ -20,7 +20,8 @@ export const RECORD_TABLES = {
     columns: `id, org_id AS "orgId", lead_id AS "leadId", owner_id AS "ownerId",
       scheduled_by AS "scheduledBy", to_iso_string(due_at) AS "dueAt", type, note, state, suggested,
       to_iso_string(completed_at) AS "completedAt", completed_by AS "completedBy",
-      to_iso_string(created_at) AS "createdAt", to_iso_string(updated_at) AS "updatedAt"`,
+      to_iso_string(created_at) AS "createdAt", to_iso_string(updated_at) AS "updatedAt",
+      field_updated_at AS "fieldUpdatedAt"`,
   },
   message: {
     table: 'messages',

@@ -27,6 +27,15 @@ export async function lockClock(client, orgId) {
   return rows.length === 0 ? null : Number(rows[0].time);
 }
 
+/** Returns the clock as a sync timestamp, or null when the organization does not exist. */
+export async function findClock(database, orgId) {
+  const { rows } = await database.query(
+    'SELECT to_cursor(synced_at) AS clock FROM sync_clocks WHERE org_id = $1',
+    [orgId],
+  );
+  return rows[0]?.clock ?? null;
+}
+
 /** Sets the clock to range.last and logs range. Does nothing for a deleted organization. */
 export async function advanceClock(client, orgId, range) {
   await client.query(

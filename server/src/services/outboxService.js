@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { processOutboxItem } from '@leadlark/domain/sync/processOutboxItem';
 import { findItemStatuses, insertItemResults } from '../repositories/outboxResultRepository.js';
+import { findClock } from '../repositories/syncClockRepository.js';
 import { runMemberWrite } from './membershipWrites.js';
 import { filterUuids, loadWorkingSet, persistWorkingSet } from './workingSetService.js';
 
@@ -41,4 +42,9 @@ export function applyOutboxBatch(dependencies, membership, { items, sentAt }) {
     await insertItemResults(client, { orgId, userId, results: appliedResults });
     return results;
   });
+}
+
+/** Returns a time that stays in the range log only while every batch applied so far stays stored. */
+export function getAcknowledgementTime({ pool }, { orgId }) {
+  return findClock(pool, orgId);
 }

@@ -12,11 +12,8 @@ import { hideInviteCode } from './organizationService.js';
 
 const MAX_PAGE_TEXT_BYTES = 1_000_000;
 
-function getResetReason(snapshotAt, { isSnapshotLogged, hasRoleChanged }) {
-  if (snapshotAt === null) {
-    return null;
-  }
-  if (!isSnapshotLogged) {
+function getResetReason({ hasUnloggedTime, hasRoleChanged }) {
+  if (hasUnloggedTime) {
     return 'database_restored';
   }
   return hasRoleChanged ? 'role_changed' : null;
@@ -47,12 +44,14 @@ async function readChanges(client, actor, pageEntries) {
   return changes;
 }
 
-async function readPage(client, { orgId, userId }, { since, snapshotAt, limit }) {
+async function readPage(client, { orgId, userId }, query) {
+  const { since, snapshotAt, acknowledgedAt = [], limit } = query;
   await requireIndexOrder(client);
   // The role must come from the same snapshot as the clock, or a role change could cause no reset.
   const actor = await getActiveMembership(client, { orgId, userId });
-  const syncState = await getSyncState(client, { orgId, userId, snapshotAt });
-  const resetReason = getResetReason(snapshotAt, syncState);
+  const observedTimes = snapshotAt === null ? acknowledgedAt : [snapshotAt, ...acknowledgedAt];
+  const syncState = await getSyncState(client, { orgId, userId, snapshotAt, observedTimes });
+  const resetReason = getResetReason(syncState);
 
   const entries = await listVisibleEntries(client, {
     orgId,
@@ -78,7 +77,7 @@ async function readPage(client, { orgId, userId }, { since, snapshotAt, limit })
   };
 }
 
-/** Returns one page of the member's changes. query is { since, snapshotAt, limit }. */
+/** Returns one page of the member's changes. query is { since, snapshotAt, acknowledgedAt, limit }. */
 export function pullChanges({ pool }, membership, query) {
   return withTransaction(pool, client => readPage(client, membership, query), {
     isolationLevel: 'REPEATABLE READ',

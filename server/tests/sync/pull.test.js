@@ -58,6 +58,7 @@ test('returns a lead in the wire format, without server-only fields', async () =
       deletedAt: null,
       mergedIntoId: null,
       erased: false,
+      fieldUpdatedAt: {},
     },
   ]);
 });

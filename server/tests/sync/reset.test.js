@@ -3,6 +3,8 @@ import { after, before, beforeEach, test } from 'node:test';
 import { addDays } from 'date-fns/addDays';
 import { pruneExpiredRows } from '../../src/services/pruningService.js';
 import { changeMember, createTestOwner, createTestTeam } from '../support/accounts.js';
+import { assertApiError } from '../support/assertApiError.js';
+import { buildLeadItem } from '../support/outboxItems.js';
 import { createLead, listIds, pullPage } from '../support/syncClient.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -17,18 +19,55 @@ beforeEach(async () => {
 });
 after(() => server.close());
 
-/** Returns a page whose snapshot includes a write that the clock and the range log have lost. */
-async function pullPageBeforeRestore(actor) {
+/** Runs callback, then makes the clock and the range log lose its writes. Returns its result. */
+async function runBeforeRestore(actor, callback) {
   const { snapshotAt: backupClock } = await pullPage(server, actor);
-  await createLead(server, actor);
-  const page = await pullPage(server, actor);
+  const result = await callback();
   await server.pool.query(
     `WITH clock AS (UPDATE sync_clocks SET synced_at = $2 WHERE org_id = $1)
      DELETE FROM sync_ranges WHERE org_id = $1 AND last_synced_at > $2`,
     [actor.orgId, backupClock],
   );
-  return page;
+  return result;
 }
+
+function pullPageBeforeRestore(actor) {
+  return runBeforeRestore(actor, async () => {
+    await createLead(server, actor);
+    return pullPage(server, actor);
+  });
+}
+
+/** Returns the batch's acknowledgedAt. */
+async function sendBatch() {
+  const request = server.request('POST', '/sync/outbox', team.owner);
+  const { body } = await request.send({ items: [buildLeadItem()] }).expect(200);
+  return body.acknowledgedAt;
+}
+
+function pullWithAcknowledgements(acknowledgedAt) {
+  return server.request('GET', '/sync', team.owner).query({ acknowledgedAt });
+}
+
+test('answers database_restored when one of the acknowledged batches has been lost', async () => {
+  const lostTime = await runBeforeRestore(team.owner, sendBatch);
+
+  const { body } = await pullWithAcknowledgements([lostTime, await sendBatch()]);
+
+  assert.equal(body.resetReason, 'database_restored');
+});
+
+test('does not reset for an acknowledged batch that is stored', async () => {
+  const { body } = await pullWithAcknowledgements([await sendBatch()]);
+
+  assert.equal(body.resetReason, null);
+});
+
+test('refuses an acknowledgedAt that is not a time', async () => {
+  const response = await pullWithAcknowledgements(['yesterday']);
+
+  assertApiError(response, 400, 'validation_failed');
+});
 
 test('answers database_restored with a full pull when the snapshot is ahead of the clock', async () => {
   const stalePage = await pullPageBeforeRestore(team.owner);

@@ -26,6 +26,7 @@ function applyStateChange(workingSet, item, context, { followUp, lead }) {
 }
 
 function createFollowUp(workingSet, item, context, lead) {
+  assertCreatable(item);
   const { values, updatedAt, bulk } = item;
   const { userId } = context.actor;
   let followUp = {
@@ -94,10 +95,10 @@ function updateFollowUp(workingSet, item, context, { followUp, lead }) {
 
 export function upsertFollowUp(workingSet, item, context) {
   const followUp = workingSet.getRecord('followUp', item.recordId);
-  if (!followUp) {
+  const leadId = followUp?.leadId ?? item.values.leadId;
+  if (!leadId) {
     assertCreatable(item);
   }
-  const leadId = followUp?.leadId ?? item.values.leadId;
   const { lead, readOnlyReason } = authorizeLeadAccess(workingSet, leadId, context);
   if (readOnlyReason) {
     return reportConflicts(workingSet, item, context, {

@@ -1,7 +1,7 @@
 import { canDeleteLead } from '../../permissions.js';
 import { isLeadRestorable } from '../../trash.js';
 import { saveActivity } from '../activities.js';
-import { applyFieldValues } from '../fieldConflicts.js';
+import { applyFieldValues, getFieldUpdatedAt } from '../fieldConflicts.js';
 import { OutboxItemError } from '../OutboxItemError.js';
 import { requireRecord } from './leadAccess.js';
 
@@ -13,10 +13,21 @@ function requireDeletableLead(workingSet, leadId, actor) {
   return lead;
 }
 
+/** An upload after a database restore must not undo a later deletion or restoration. */
+function isOutdatedUpload(lead, item) {
+  return item.usesServerTime && item.updatedAt < getFieldUpdatedAt(lead, 'deleted');
+}
+
+/** Keeps the time of an item that changes nothing else, for isOutdatedUpload. */
+function confirmTrashState(workingSet, lead, item) {
+  workingSet.saveRecord('lead', applyFieldValues(lead, { deleted: lead.deleted }, item.updatedAt));
+  return 'ok';
+}
+
 export function deleteLead(workingSet, item, context) {
   const lead = requireDeletableLead(workingSet, item.recordId, context.actor);
-  if (lead.deleted) {
-    return 'ok';
+  if (lead.deleted || isOutdatedUpload(lead, item)) {
+    return confirmTrashState(workingSet, lead, item);
   }
   // The retention period starts on arrival, so that colleagues have all of it to restore the lead.
   const deletion = { deleted: true, deletedAt: context.now };
@@ -33,8 +44,8 @@ export function deleteLead(workingSet, item, context) {
 
 export function restoreLead(workingSet, item, context) {
   const lead = requireDeletableLead(workingSet, item.recordId, context.actor);
-  if (!lead.deleted) {
-    return 'ok';
+  if (!lead.deleted || isOutdatedUpload(lead, item)) {
+    return confirmTrashState(workingSet, lead, item);
   }
   if (!isLeadRestorable(lead, context.now)) {
     throw new OutboxItemError('lead_not_restorable', `lead ${lead.id} is merged or has expired`);

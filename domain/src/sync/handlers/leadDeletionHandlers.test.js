@@ -45,3 +45,22 @@ test("a restored lead's follow-ups stay cancelled", () => {
 
   assert.equal(engine.getOnlyRecord('followUp').state, 'cancelled');
 });
+
+test('an uploaded deletion does not undo a later restore that arrived before it', () => {
+  const engine = createTestEngine({ lead: [buildLead()] });
+  const { id } = engine.getOnlyRecord('lead');
+  engine.processItem('lead', { id }, { op: 'restore' });
+
+  const payload = { id, updatedAt: '2026-04-09T12:00:00.000Z' };
+  engine.processItem('lead', payload, { op: 'delete', usesServerTime: true });
+
+  assert.equal(engine.getRecord('lead', id).deleted, false);
+});
+
+test("an edit of a deleted lead's missing follow-up is a conflict", () => {
+  const { engine, id } = createEngineWithDeletedLead();
+
+  const result = engine.processItem('followUp', { leadId: id, state: 'done' });
+
+  assert.equal(result.status, 'conflict');
+});
