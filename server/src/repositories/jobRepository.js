@@ -9,3 +9,14 @@ export async function enqueueJob(database, taskName, payload, { runAt = null } =
     runAt,
   ]);
 }
+
+/** Releases the jobs of each worker whose newest lock is older than timeoutMinutes. */
+export async function unlockAbandonedJobs(database, timeoutMinutes) {
+  await database.query(
+    `SELECT graphile_worker.force_unlock_workers(ARRAY(
+       SELECT locked_by FROM graphile_worker.jobs WHERE locked_by IS NOT NULL
+       GROUP BY locked_by HAVING max(locked_at) < now() - make_interval(mins => $1)
+     ))`,
+    [timeoutMinutes],
+  );
+}
