@@ -1,11 +1,17 @@
+import { createSecretKey } from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import { ApiError } from '../apiError.js';
 import { findUserBySessionId } from '../repositories/userRepository.js';
 
 const ALGORITHM = 'HS256';
 
+/** Given a string, jsonwebtoken first tries to parse it as a public key, which is slow. */
+function getSigningKey({ jwtSecret }) {
+  return createSecretKey(jwtSecret, 'utf8');
+}
+
 export function signAccessToken(config, { userId, sessionId }) {
-  return jwt.sign({ sid: sessionId }, config.jwtSecret, {
+  return jwt.sign({ sid: sessionId }, getSigningKey(config), {
     algorithm: ALGORITHM,
     subject: userId,
     expiresIn: config.accessTokenTtlSeconds,
@@ -14,7 +20,7 @@ export function signAccessToken(config, { userId, sessionId }) {
 
 function decodeClaims(config, accessToken) {
   try {
-    return jwt.verify(accessToken, config.jwtSecret, { algorithms: [ALGORITHM] });
+    return jwt.verify(accessToken, getSigningKey(config), { algorithms: [ALGORITHM] });
   } catch {
     throw new ApiError(401, 'invalid_token', 'The access token is missing, invalid or expired');
   }
