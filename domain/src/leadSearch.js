@@ -2,7 +2,7 @@ import { getCountryCallingCode } from 'libphonenumber-js/max';
 import { normalizePhoneNumber } from './phoneNumbers.js';
 import { normalizeNumericText } from './text.js';
 
-const NON_ASCII_CHARACTER = /[\u0080-\uFFFF]/;
+const NON_ASCII_PHRASES = /[\u0080-\uFFFF][\u0080-\uFFFF ]*/g;
 /** Other combining marks stay, because they are the vowel signs of Indic scripts. */
 const LATIN_ACCENTS = /[\u0300-\u036F]/g;
 /** iOS replaces a typed apostrophe with U+2019, and copied phone numbers contain U+2011. */
@@ -15,17 +15,17 @@ const CALLING_CODE_WITH_PREFIX = /^((?:\+|00)\d{1,3})[ (-]+0|^((?:\+|00)52) ?1/;
 /** With fewer digits, a number without its trunk prefix would match unrelated numbers. */
 const MIN_NATIONAL_DIGIT_COUNT = 8;
 
-function normalizeSearchText(text) {
-  // On Android, Hermes calls into Java for normalize(), so ASCII text skips it.
-  if (!NON_ASCII_CHARACTER.test(text)) {
-    return text.toLowerCase();
-  }
-  return normalizeNumericText(text)
-    .toLowerCase()
+function normalizeNonAsciiPhrase(phrase) {
+  return normalizeNumericText(phrase)
     .normalize('NFD')
     .replace(LATIN_ACCENTS, '')
     .replace(TYPOGRAPHIC_APOSTROPHES, "'")
     .replace(TYPOGRAPHIC_DASHES, '-');
+}
+
+/** This runs for every lead at start-up, so the slow steps see only the parts that need them. */
+function normalizeSearchText(text) {
+  return text.toLowerCase().replace(NON_ASCII_PHRASES, normalizeNonAsciiPhrase);
 }
 
 /** An entry omits tag names, so it stays valid until its lead changes. */

@@ -4,18 +4,22 @@ const ZERO_CODE_POINTS = [
   0xff10,
 ];
 
-function convertDigitToAscii(character) {
-  const codePoint = character.codePointAt(0);
-  const zeroCodePoint = ZERO_CODE_POINTS.find(zero => codePoint >= zero && codePoint <= zero + 9);
-  return zeroCodePoint === undefined ? character : String(codePoint - zeroCodePoint);
+const REGIONAL_DIGIT_RANGES = ZERO_CODE_POINTS.map(
+  zero => `${String.fromCodePoint(zero)}-${String.fromCodePoint(zero + 9)}`,
+);
+const REGIONAL_DIGITS = new RegExp(`[${REGIONAL_DIGIT_RANGES.join('')}]`, 'g');
+
+function convertDigitToAscii(digit) {
+  const codePoint = digit.codePointAt(0);
+  return String(codePoint - ZERO_CODE_POINTS.findLast(zero => zero <= codePoint));
 }
 
 /** Converts regional digits to ASCII and removes the invisible marks that copied numbers carry. */
 export function normalizeNumericText(text) {
   return text
     .replace(/[\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g, '')
-    .replace(/[\u0660-\u0E59\uFF10-\uFF19]/g, convertDigitToAscii)
-    .replace(/\s/g, ' ');
+    .replace(REGIONAL_DIGITS, convertDigitToAscii)
+    .replace(/[^\S ]/g, ' ');
 }
 
 /** Keeps U+200C and U+200D, which Indic names and emoji need. */

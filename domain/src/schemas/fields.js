@@ -1,5 +1,4 @@
 // Forms show these messages at their fields, so they are written in the user's words.
-import { parseISO } from 'date-fns/parseISO';
 import { array, boolean, string } from 'yup';
 import { MAX_EMAIL_LENGTH, MAX_ID_LIST_LENGTH } from '../limits.js';
 import { parseAmount } from '../money.js';
@@ -26,8 +25,14 @@ function buildParsedField(parse, message) {
     .notOneOf([UNPARSABLE], message);
 }
 
+/** Date.parse accepts 30 February, as a day in March. */
+function hasExistingDate(text) {
+  const [year, month, day] = text.slice(0, 'YYYY-MM-DD'.length).split('-').map(Number);
+  return new Date(Date.UTC(year, month - 1, day)).getUTCDate() === day;
+}
+
 function parseTimestamp(text) {
-  const time = TIMESTAMP_PATTERN.test(text) ? parseISO(text).getTime() : NaN;
+  const time = TIMESTAMP_PATTERN.test(text) && hasExistingDate(text) ? Date.parse(text) : NaN;
   return time >= 0 && time < MAX_TIME ? new Date(time).toISOString() : null;
 }
 
