@@ -1,3 +1,4 @@
+// Patterns with \p{L} use the RegExp constructor, because Babel expands each one in a literal to 10 kB.
 import { MAX_NAME_LENGTH } from '../limits.js';
 import { isContactLabel } from './contactDetails.js';
 
@@ -6,8 +7,9 @@ const NAME_LABEL =
 /** Less reliable than NAME_LABEL, because the sender of an alert is the portal. */
 const SENDER_LABEL = 'from';
 const SIGN_OFF = /^((thanks (and|&)|best|kind|warm|with) )?regards\W*$|^(thanks|sincerely)\W*$/i;
-const NAME_CHARACTERS = /^\p{L}(?:[\p{L}\p{M} .'’&-]|\u200C|\u200D)*$/u;
-const CAPITALIZED_WORDS = /^\p{Lu}\S*( \p{Lu}\S*)+$/u;
+const NAME_CHARACTERS = new RegExp(String.raw`^\p{L}(?:[\p{L}\p{M} .'’&-]|\u200C|\u200D)*$`, 'u');
+const CAPITALIZED_WORDS = new RegExp(String.raw`^\p{Lu}\S*( \p{Lu}\S*)+$`, 'u');
+const TEXT_WITHIN_PUNCTUATION = new RegExp(String.raw`[\p{L}\p{N}](?:.*[\p{L}\p{M}\p{N}])?`, 'u');
 const MAX_UNLABELED_WORD_COUNT = 4;
 /** Words that show that a short phrase is a greeting, a heading or a request. */
 const NON_NAME_WORD =
@@ -21,9 +23,9 @@ const SENTENCE_PATTERNS = [
     'u',
   ),
   new RegExp(String.raw`${PROPER_NAME} (?:here\b|is interested|is looking|has [ei]nquired)`, 'u'),
-  /\bmy name is (\p{L}+(?: (?!and\b|from\b|i\b)\p{L}+)?)/iu,
+  new RegExp(String.raw`\bmy name is (\p{L}+(?: (?!and\b|from\b|i\b)\p{L}+)?)`, 'iu'),
   /मेरा नाम (.{2,40}?) है/,
-  /\b((?:Mr|Mrs|Ms|Dr)\.? \p{Lu}\p{L}+(?: \p{Lu}\p{L}+)?) ?\t/u,
+  new RegExp(String.raw`\b((?:Mr|Mrs|Ms|Dr)\.? \p{Lu}\p{L}+(?: \p{Lu}\p{L}+)?) ?\t`, 'u'),
 ];
 
 export function isNameLabel(label) {
@@ -31,7 +33,7 @@ export function isNameLabel(label) {
 }
 
 function trimPunctuation(text) {
-  return /[\p{L}\p{N}](?:.*[\p{L}\p{M}\p{N}])?/u.exec(text)?.[0] ?? '';
+  return TEXT_WITHIN_PUNCTUATION.exec(text)?.[0] ?? '';
 }
 
 function isPlausibleName(text) {
