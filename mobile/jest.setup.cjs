@@ -1,3 +1,4 @@
+const { Dimensions } = require('react-native');
 const {
   configureReanimatedLogger,
   ReanimatedLogLevel,
@@ -10,6 +11,11 @@ jest.mock(
 );
 
 setUpTests();
+
+// The preset reports a fontScale of 2, which selects the layouts for large text.
+beforeEach(() => {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
+});
 
 // Reanimated warns about each dependency array that @gorhom/bottom-sheet passes to its hooks.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });

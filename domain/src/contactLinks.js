@@ -17,3 +17,8 @@ export function buildSmsUrl(phone, text, platform) {
 export function buildCallUrl(phone) {
   return `tel:${phone}`;
 }
+
+/** An address may contain `?` and `&`, which would otherwise start header fields. */
+export function buildEmailUrl(email) {
+  return `mailto:${encodeText(email).replace('%40', '@')}`;
+}

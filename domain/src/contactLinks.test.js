@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildSmsUrl, buildWhatsAppUrl } from './contactLinks.js';
+import { buildEmailUrl, buildSmsUrl, buildWhatsAppUrl } from './contactLinks.js';
 
 test('percent-encodes reserved characters, emoji and line breaks for WhatsApp', () => {
   assert.equal(
@@ -28,4 +28,8 @@ test('separates the SMS body with & on iOS', () => {
     buildSmsUrl('+919800000001', 'Hi there', 'ios'),
     'sms:+919800000001&body=Hi%20there',
   );
+});
+
+test('percent-encodes the reserved characters of an email address', () => {
+  assert.equal(buildEmailUrl('a?cc=b@example.com'), 'mailto:a%3Fcc%3Db@example.com');
 });

@@ -89,3 +89,18 @@ test('the outcome sheet survives termination while the user is in the dialer', a
     .poll(async () => (await api.pullRecords(owner)).activity.find(({ kind }) => kind === 'call'))
     .toMatchObject({ detail: { outcome: 'connected', note: 'Wants a site visit' } });
 });
+
+test('"Message logged" leaves "Schedule follow-up" uncovered', async ({ api, openDevice }) => {
+  const owner = await api.createOwner();
+  const lead = await api.createLead(owner);
+  const device = await openDevice({ user: owner });
+  await sendFreeText(device, lead, 'See you at 4');
+  await device.returnToApp();
+
+  await getButton(device.page, 'Yes, sent').click();
+
+  const toast = device.page.getByText('Message logged');
+  await toast.hover({ trial: true });
+  const button = await getButton(device.page, 'Schedule follow-up').boundingBox();
+  expect((await toast.boundingBox()).y).toBeGreaterThan(button.y + button.height);
+});

@@ -105,3 +105,44 @@ test('a swipe and one tap call a lead from the list', async ({ api, openDevice }
 
   await expect.poll(() => device.getOpenedUrls()).toEqual(['tel:+919800000001']);
 });
+
+test('swiping a lead closes the lead that was swiped before', async ({ api, openDevice }) => {
+  const owner = await api.createOwner();
+  await api.createLeads(owner, [{ name: 'Meera Rao' }, { name: 'Priya Sharma' }]);
+  const device = await openDevice({ user: owner });
+  await device.swipeHorizontally(getButton(device.page, 'Meera Rao'), -150);
+  await getButton(device.page, 'Call').waitFor();
+
+  await device.swipeHorizontally(getButton(device.page, 'Priya Sharma'), -150);
+
+  await expect(getButton(device.page, 'Call')).toHaveCount(1);
+});
+
+test('tapping the active tab scrolls the list to the top', async ({ api, openDevice }) => {
+  const owner = await api.createOwner();
+  await api.createLeads(owner, Array(30).fill({ updatedAt: new Date(Date.now() - 60_000) }));
+  await api.createLead(owner, { name: 'Meera Rao' });
+  const { page } = await openDevice({ user: owner });
+  await getButton(page, 'Meera Rao').hover();
+  await page.mouse.wheel(0, 1500);
+  await expect(getButton(page, 'Meera Rao')).not.toBeInViewport();
+
+  await page.getByRole('tab', { name: 'Leads' }).click();
+
+  await expect(getButton(page, 'Meera Rao')).toBeInViewport();
+});
+
+test('a double tap on Sort leaves its sheet open', async ({ api, openDevice }) => {
+  const owner = await api.createOwner();
+  await api.createLead(owner);
+  const { page } = await openDevice({ user: owner, time: new Date() });
+  await getButton(page, 'Sort').waitFor();
+  // A paused clock keeps the two taps close together on a busy machine.
+  await page.clock.pauseAt(Date.now() + 60_000);
+
+  await getButton(page, 'Sort').dblclick();
+
+  await page.clock.resume();
+  await page.getByRole('radio', { name: 'Priority' }).click({ trial: true });
+  await expect(page.getByRole('dialog', { name: 'Sort by' })).toBeVisible();
+});

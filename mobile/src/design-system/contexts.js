@@ -1,5 +1,6 @@
 import { createContext } from 'react';
 import { lightTheme } from './theme.js';
+import { maxFontScales } from './tokens/typography.js';
 
 export const ThemeContext = createContext(lightTheme);
 
@@ -15,3 +16,9 @@ export const RegisterSheetContext = createContext(null);
 
 /** The header and footer content of the enclosing bottom sheet, or null outside a sheet. */
 export const SheetContentContext = createContext(null);
+
+/** `{ isRaised, setIsRaised }`; see useRaisedToast. */
+export const RaisedToastContext = createContext(null);
+
+/** Limits the font scale in a bar that does not scroll, so that it leaves room for the content. */
+export const MaxFontScaleContext = createContext(maxFontScales.body);

@@ -6,11 +6,8 @@ const LONG_DURATION_MS = 7000;
 
 /** Replaces the current toast. `type` is success, error or info; `action` is { label, onPress }. */
 export function showToast({ message, type = 'success', action }) {
-  Toast.show({
-    type,
-    text1: message,
-    props: { action },
-    visibilityTime: action || type === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS,
-  });
+  const visibilityTime = action || type === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
+  const props = { action, expiresAt: Date.now() + visibilityTime };
+  Toast.show({ type, text1: message, props, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);
 }

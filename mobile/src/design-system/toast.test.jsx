@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
+import { BottomSheet } from './components/BottomSheet.jsx';
 import { renderWithDesignSystem } from './testing/renderWithDesignSystem.jsx';
 import { showToast } from './toast.js';
 
@@ -41,4 +42,14 @@ test('runs the action once on a double tap', () => {
   fireEvent.press(button);
 
   expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test('hides on time after a sheet has moved it', () => {
+  renderToast();
+  act(() => jest.advanceTimersByTime(2000));
+
+  screen.rerender(<BottomSheet visible title="Sort by" onClose={() => {}} />);
+  act(() => jest.advanceTimersByTime(1000));
+
+  expect(screen.queryByText('Lead saved')).toBeNull();
 });

@@ -2,7 +2,9 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { getErrorMessage } from '../api/errorMessages.js';
 import { logUnexpectedError } from '../app/logUnexpectedError.js';
+import { useIsLargeText } from '../design-system/hooks/useIsLargeText.js';
 import { usePendingAction } from '../design-system/hooks/usePendingAction.js';
+import { showToast } from '../design-system/toast.js';
 
 /**
  * Returns react-hook-form's `form` and `control`, with `submit` and `isSubmitting`. submit validates
@@ -11,6 +13,7 @@ import { usePendingAction } from '../design-system/hooks/usePendingAction.js';
  * any other error.
  */
 export function useValidatedForm({ schema, onSubmit, fieldErrorsByCode = {}, ...formOptions }) {
+  const isLargeText = useIsLargeText();
   const form = useForm({ resolver: yupResolver(schema), ...formOptions });
 
   async function submitValues(values) {
@@ -23,6 +26,16 @@ export function useValidatedForm({ schema, onSubmit, fieldErrorsByCode = {}, ...
     }
   }
 
-  const [submit, isSubmitting] = usePendingAction(() => form.handleSubmit(submitValues)());
+  /** With large text, the field that shows the error is usually off the screen. */
+  function reportFirstError(errors) {
+    const { message } = Object.values(errors)[0];
+    if (isLargeText && message) {
+      showToast({ type: 'error', message });
+    }
+  }
+
+  const [submit, isSubmitting] = usePendingAction(() =>
+    form.handleSubmit(submitValues, reportFirstError)(),
+  );
   return { form, control: form.control, submit, isSubmitting };
 }

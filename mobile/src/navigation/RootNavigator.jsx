@@ -6,6 +6,7 @@ import { useTheme } from '../design-system/hooks/useTheme.js';
 import { PasswordResetScreen } from '../features/auth/screens/PasswordResetScreen.jsx';
 import { SignInScreen } from '../features/auth/screens/SignInScreen.jsx';
 import { SignUpScreen } from '../features/auth/screens/SignUpScreen.jsx';
+import { PendingContactPrompt } from '../features/messages/components/PendingContactPrompt.jsx';
 import { OrganizationPickerScreen } from '../features/organizations/screens/OrganizationPickerScreen.jsx';
 import { navigationRef } from './navigationRef.js';
 import { RootTabNavigator } from './RootTabNavigator.jsx';
@@ -51,6 +52,7 @@ export function RootNavigator() {
           <Stack.Screen key={route.name} {...route} />
         ))}
       </Stack.Navigator>
+      {activeOrgId && <PendingContactPrompt />}
     </NavigationContainer>
   );
 }

@@ -9,7 +9,6 @@ import { CalendarScreen } from '../features/calendar/screens/CalendarScreen.jsx'
 import { DashboardScreen } from '../features/dashboard/screens/DashboardScreen.jsx';
 import { selectOwnOverdueCount } from '../features/follow-ups/followUpSelectors.js';
 import { LeadListScreen } from '../features/lead-list/screens/LeadListScreen.jsx';
-import { PendingContactPrompt } from '../features/messages/components/PendingContactPrompt.jsx';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen.jsx';
 import { useNow } from '../hooks/useNow.js';
 import { ROUTES } from './routeNames.js';
@@ -33,13 +32,14 @@ function RootTabBar({ state, navigation }) {
     { key: ROUTES.settings, label: 'Settings', icon: Settings },
   ];
 
-  return (
-    <TabBar
-      tabs={tabs}
-      activeKey={state.routes[state.index].name}
-      onSelect={name => navigation.navigate(name)}
-    />
-  );
+  function selectTab(name) {
+    // useScrollToTop listens for this event.
+    const target = state.routes.find(route => route.name === name).key;
+    navigation.emit({ type: 'tabPress', target });
+    navigation.navigate(name);
+  }
+
+  return <TabBar tabs={tabs} activeKey={state.routes[state.index].name} onSelect={selectTab} />;
 }
 
 function renderTabBar(props) {
@@ -51,14 +51,11 @@ export function RootTabNavigator({ navigation }) {
   usePendingNavigation(navigation);
 
   return (
-    <>
-      <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-        <Tab.Screen name={ROUTES.leads} component={LeadListScreen} />
-        <Tab.Screen name={ROUTES.calendar} component={CalendarScreen} />
-        <Tab.Screen name={ROUTES.dashboard} component={DashboardScreen} />
-        <Tab.Screen name={ROUTES.settings} component={SettingsScreen} />
-      </Tab.Navigator>
-      <PendingContactPrompt />
-    </>
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name={ROUTES.leads} component={LeadListScreen} />
+      <Tab.Screen name={ROUTES.calendar} component={CalendarScreen} />
+      <Tab.Screen name={ROUTES.dashboard} component={DashboardScreen} />
+      <Tab.Screen name={ROUTES.settings} component={SettingsScreen} />
+    </Tab.Navigator>
   );
 }

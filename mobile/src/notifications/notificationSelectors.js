@@ -38,6 +38,13 @@ export function selectShouldRequestPermission(state) {
   );
 }
 
+/** False for a new user whose permission has not been needed yet. */
+export function selectIsPermissionMissing(state) {
+  return state.preferences.hasRequestedNotificationPermission
+    ? !selectPermissions(state).canNotify
+    : selectShouldRequestPermission(state);
+}
+
 const selectOrganizationInput = createSelector(
   [
     (state, orgId) => selectRecords(state, orgId).lead,

@@ -20,6 +20,10 @@ export function selectIsOffline(state) {
   return !state.device.isOnline || selectSyncStatus(state).errorCode === 'network_error';
 }
 
+export function selectIsSyncFailing(state) {
+  return selectIsOffline(state) || selectSyncStatus(state).errorCode !== null;
+}
+
 /** Changes whenever the stored messages or activities may have changed. */
 export function selectHistoryVersion(state) {
   return state.replicas[selectOrgId(state)]?.historyVersion;

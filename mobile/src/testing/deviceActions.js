@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { renderDevice } from './renderApp.jsx';
 
 export async function returnToApp(device) {
@@ -19,4 +20,13 @@ export async function restartApp(device, route) {
 export async function getSyncedRecords(device, entity) {
   await act(() => device.sync());
   return device.server.getRecords(entity);
+}
+
+/** Call it before rendering. It lasts for one test. */
+export function setFontScale(fontScale) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+}
+
+export async function openDeepLink(device, url) {
+  await act(() => device.controls.openDeepLink(url));
 }

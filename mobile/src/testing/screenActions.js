@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 /** Waits for the control, presses it, and lets the storage writes and the sync that it starts finish. */
 export async function pressControl(role, name) {
@@ -13,4 +14,9 @@ export function pressButton(name) {
 export async function fillField(label, text) {
   const field = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(field, text));
+}
+
+export async function pullToRefresh() {
+  // Screens that were opened earlier stay mounted, so the last control is the visible one.
+  await act(() => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh());
 }

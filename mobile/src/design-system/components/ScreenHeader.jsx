@@ -1,5 +1,6 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { StyleSheet, View } from 'react-native';
+import { MaxFontScaleContext } from '../contexts.js';
 import { spacing } from '../tokens/layout.js';
 import { maxFontScales } from '../tokens/typography.js';
 import { IconButton } from './IconButton.jsx';
@@ -21,7 +22,13 @@ export function ScreenHeader({
       )}
       <View style={styles.titles}>
         {title ? (
-          <ThemedText role="heading" variant={onBack ? 'heading' : 'largeTitle'} numberOfLines={1}>
+          <ThemedText
+            role="heading"
+            variant={onBack ? 'heading' : 'largeTitle'}
+            numberOfLines={1}
+            adjustsFontSizeToFit={!onBack}
+            maxFontSizeMultiplier={maxFontScales.compact}
+          >
             {title}
           </ThemedText>
         ) : null}
@@ -36,7 +43,11 @@ export function ScreenHeader({
           </ThemedText>
         ) : null}
       </View>
-      {actions ? <View style={styles.actions}>{actions}</View> : null}
+      {actions ? (
+        <View style={styles.actions}>
+          <MaxFontScaleContext value={maxFontScales.compact}>{actions}</MaxFontScaleContext>
+        </View>
+      ) : null}
     </View>
   );
 }

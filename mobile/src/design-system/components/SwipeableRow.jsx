@@ -9,6 +9,16 @@ import { ThemedText } from './ThemedText.jsx';
 
 const ACTION_WIDTH = 92;
 
+/** A swipe hides the row's title, so only one row in the app stays open. */
+let lastSwipeableRef = null;
+
+function closeOtherRow(swipeableRef) {
+  if (lastSwipeableRef !== swipeableRef) {
+    lastSwipeableRef?.current?.close();
+  }
+  lastSwipeableRef = swipeableRef;
+}
+
 /**
  * Swiping left reveals `actions`, each { label, icon, tone, onPress }. `children` is a function that
  * receives accessibility props for the row's control, which offer the same actions to screen
@@ -26,6 +36,11 @@ export function SwipeableRow({ itemId, actions, enabled = true, children }) {
       setRevealedItemId(null);
     }
   }, [isRevealed, revealedItemId]);
+
+  function handleSwipeStart() {
+    closeOtherRow(swipeableRef);
+    setRevealedItemId(itemId);
+  }
 
   function runAction(action) {
     swipeableRef.current.close();
@@ -56,7 +71,7 @@ export function SwipeableRow({ itemId, actions, enabled = true, children }) {
       overshootRight={false}
       rightThreshold={ACTION_WIDTH / 2}
       renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => setRevealedItemId(itemId)}
+      onSwipeableOpenStartDrag={handleSwipeStart}
       onSwipeableClose={() => setRevealedItemId(null)}
       containerStyle={styles.container}
     >

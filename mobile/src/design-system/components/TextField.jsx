@@ -2,6 +2,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText.js';
 import { useTheme } from '../hooks/useTheme.js';
 import { useThemedStyles } from '../hooks/useThemedStyles.js';
 import { spacing } from '../tokens/layout.js';
@@ -29,6 +30,7 @@ export function TextField({
 }) {
   const { colors } = useTheme();
   const fieldStyles = useThemedStyles(createFieldStyles);
+  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
 
@@ -61,7 +63,7 @@ export function TextField({
           submitBehavior={inputProps.returnKeyType === 'next' ? 'submit' : undefined}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          style={multiline && styles.multiline}
+          style={multiline && [styles.multiline, isLargeText && styles.largeMultiline]}
           {...(secureTextEntry && PASSWORD_INPUT_PROPS)}
           {...inputProps}
         />
@@ -87,4 +89,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
     textAlignVertical: 'top',
   },
+  largeMultiline: { minHeight: 160 },
 });

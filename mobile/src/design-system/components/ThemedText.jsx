@@ -1,4 +1,6 @@
+import { useContext } from 'react';
 import { Text } from 'react-native';
+import { MaxFontScaleContext } from '../contexts.js';
 import { useTheme } from '../hooks/useTheme.js';
 import { maxFontScales } from '../tokens/typography.js';
 
@@ -14,13 +16,15 @@ export function ThemedText({
   ...textProps
 }) {
   const { colors, tones, typography } = useTheme();
+  const containerMaxScale = useContext(MaxFontScaleContext);
+  const variantMaxScale = TITLE_VARIANTS.includes(variant)
+    ? maxFontScales.title
+    : maxFontScales.body;
   const textColor = tone ? tones[tone].text : colors[color];
 
   return (
     <Text
-      maxFontSizeMultiplier={
-        TITLE_VARIANTS.includes(variant) ? maxFontScales.title : maxFontScales.body
-      }
+      maxFontSizeMultiplier={Math.min(containerMaxScale, variantMaxScale)}
       style={[typography[variant], { color: textColor, textAlign: align }, style]}
       {...textProps}
     />

@@ -1,15 +1,15 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useContext, useState } from 'react';
 import { TextInput } from 'react-native';
-import { SheetContentContext } from '../contexts.js';
+import { MaxFontScaleContext, SheetContentContext } from '../contexts.js';
 import { useTheme } from '../hooks/useTheme.js';
 import { useThemedStyles } from '../hooks/useThemedStyles.js';
-import { maxFontScales } from '../tokens/typography.js';
 
 /** The bare input of TextField and SearchField. Inside a sheet, it moves the sheet above the keyboard. */
 export function ThemedTextInput({ style, ...inputProps }) {
   const { colors, colorScheme } = useTheme();
   const styles = useThemedStyles(createStyles);
+  const maxFontScale = useContext(MaxFontScaleContext);
   const Input = useContext(SheetContentContext) ? SheetTextInput : TextInput;
 
   return (
@@ -17,7 +17,7 @@ export function ThemedTextInput({ style, ...inputProps }) {
       placeholderTextColor={colors.textTertiary}
       cursorColor={colors.textAccent}
       keyboardAppearance={colorScheme}
-      maxFontSizeMultiplier={maxFontScales.body}
+      maxFontSizeMultiplier={maxFontScale}
       style={[styles.input, style]}
       {...inputProps}
     />

@@ -6,11 +6,12 @@ import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { OpenSheetIdsContext } from '../contexts.js';
+import { MaxFontScaleContext, OpenSheetIdsContext, RaisedToastContext } from '../contexts.js';
 import { useThemedStyles } from '../hooks/useThemedStyles.js';
 import { toastColors } from '../tokens/colors.js';
 import { radii, sizes, spacing } from '../tokens/layout.js';
 import { motion } from '../tokens/motion.js';
+import { maxFontScales } from '../tokens/typography.js';
 import { ScalePressable } from './ScalePressable.jsx';
 import { ThemedText } from './ThemedText.jsx';
 
@@ -32,29 +33,33 @@ export function ToastHost() {
   const isMotionReduced = useReducedMotion();
 
   return (
-    <Toast
-      config={TOAST_RENDERERS}
-      position={position}
-      topOffset={insets.top + spacing.sm}
-      bottomOffset={insets.bottom + sizes.tabBar + sizes.floatingButtonClearance}
-      keyboardOffset={sizes.floatingButtonClearance}
-      animationConfig={isMotionReduced ? NO_ANIMATION : SLIDE_ANIMATION}
-    />
+    <MaxFontScaleContext value={maxFontScales.title}>
+      <Toast
+        config={TOAST_RENDERERS}
+        position={position}
+        topOffset={insets.top + spacing.sm}
+        bottomOffset={insets.bottom + sizes.floatingButtonClearance}
+        keyboardOffset={sizes.floatingButtonClearance}
+        animationConfig={isMotionReduced ? NO_ANIMATION : SLIDE_ANIMATION}
+      />
+    </MaxFontScaleContext>
   );
 }
 
-function ToastMessage({ type, text1, props, position, visibilityTime, isVisible, show, hide }) {
+function ToastMessage({ type, text1, props, position, isVisible, show, hide }) {
   const styles = useThemedStyles(createStyles);
   const expectedPosition = useToastPosition();
+  const { isRaised } = useContext(RaisedToastContext);
   const Icon = ICONS_BY_TYPE[type];
   const { action } = props;
 
   // The library fixes the position when a toast is shown, so moving it means showing it again.
   useEffect(() => {
     if (isVisible && position !== expectedPosition) {
+      const visibilityTime = Math.max(1, props.expiresAt - Date.now());
       show({ type, text1, props, visibilityTime, position: expectedPosition });
     }
-  }, [expectedPosition, isVisible, position, props, show, text1, type, visibilityTime]);
+  }, [expectedPosition, isVisible, position, props, show, text1, type]);
 
   function handleActionPress() {
     hide();
@@ -65,7 +70,10 @@ function ToastMessage({ type, text1, props, position, visibilityTime, isVisible,
     return null;
   }
   return (
-    <View aria-hidden={!isVisible} style={[styles.toast, !isVisible && styles.hidden]}>
+    <View
+      aria-hidden={!isVisible}
+      style={[styles.toast, isRaised && styles.raised, !isVisible && styles.hidden]}
+    >
       <Icon size={20} color={toastColors[type]} />
       <ThemedText role="status" variant="bodyBold" style={styles.message}>
         {text1}
@@ -96,6 +104,7 @@ const createStyles = ({ elevation }) => ({
     backgroundColor: toastColors.background,
     ...elevation.raised,
   },
+  raised: { marginBottom: sizes.tabBar },
   hidden: { pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: spacing.md, color: toastColors.text },
   action: {

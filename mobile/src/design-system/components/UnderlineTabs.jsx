@@ -1,5 +1,7 @@
 import { ScrollView, View } from 'react-native';
+import { MaxFontScaleContext } from '../contexts.js';
 import { useThemedStyles } from '../hooks/useThemedStyles.js';
+import { maxFontScales } from '../tokens/typography.js';
 import { ScalePressable } from './ScalePressable.jsx';
 import { ThemedText } from './ThemedText.jsx';
 
@@ -15,22 +17,24 @@ export function UnderlineTabs({ options, value, onChange }) {
 
   return (
     <View style={styles.bar}>
-      <ScrollView
-        role="tablist"
-        horizontal
-        alwaysBounceHorizontal={false}
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.tabs}
-      >
-        {options.map(option => (
-          <UnderlineTab
-            key={option.value}
-            option={option}
-            isSelected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </ScrollView>
+      <MaxFontScaleContext value={maxFontScales.title}>
+        <ScrollView
+          role="tablist"
+          horizontal
+          alwaysBounceHorizontal={false}
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.tabs}
+        >
+          {options.map(option => (
+            <UnderlineTab
+              key={option.value}
+              option={option}
+              isSelected={option.value === value}
+              onPress={() => onChange(option.value)}
+            />
+          ))}
+        </ScrollView>
+      </MaxFontScaleContext>
     </View>
   );
 }

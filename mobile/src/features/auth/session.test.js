@@ -61,6 +61,18 @@ test('sign-out deletes the cache and the outbox', async () => {
   expect(await countStoredRows(device, ORG_ID)).toEqual({ organizations: 0, outbox: 0 });
 });
 
+test('a sign-out that cannot delete the data stays signed out after a restart', async () => {
+  const device = await createTestDevice();
+  jest.spyOn(device.services.storage, 'openDatabase').mockImplementationOnce(() => {
+    throw new Error('disk I/O error');
+  });
+  await expect(device.dispatch(signOut())).rejects.toThrow();
+
+  await device.restart();
+
+  expect(device.select(state => state.session.status)).toBe('signedOut');
+});
+
 describe('after an expired session', () => {
   async function signInAfterExpiry(userId) {
     const device = await createDeviceWithUnsyncedLeads();

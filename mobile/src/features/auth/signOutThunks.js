@@ -25,9 +25,10 @@ function endSession({ notice = null, deleteData }) {
         await reconciler.removeNotifications().catch(logUnexpectedError);
         await deleteData(session, dependencies);
       }
-      await deviceStore.removeValue(SIGNED_IN_USER_KEY);
-      await tokenManager.revokeTokens();
     } finally {
+      // Also after a failure above: the next start must not be signed in.
+      await deviceStore.removeValue(SIGNED_IN_USER_KEY).catch(logUnexpectedError);
+      await tokenManager.revokeTokens().catch(logUnexpectedError);
       sessionEnd.isInProgress = false;
       dispatch(signedOut(notice));
     }

@@ -1,12 +1,18 @@
 import { sortByDueAt } from '@leadlark/domain/calendar';
 import { isFollowUpOverdue } from '@leadlark/domain/followUps';
+import { buildSearchEntry, searchLeads } from '@leadlark/domain/leadSearch';
 import { listSuggestions } from '@leadlark/domain/suggestions';
+import { compareTimestamps } from '@leadlark/domain/timestamps';
 import { createSelector, createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 import { selectLocalValue } from '../../sync/localValues.js';
 import { selectCurrentMember } from '../../sync/recordSelectors.js';
 import { selectFollowUpsById } from '../follow-ups/followUpSelectors.js';
 import { selectLeads, selectLeadsById } from '../leads/leadSelectors.js';
-import { selectCanManageTeam } from '../organizations/organizationSelectors.js';
+import {
+  selectCanManageTeam,
+  selectOrganization,
+  selectTags,
+} from '../organizations/organizationSelectors.js';
 
 export const SCOPE_KEY = 'calendar/scope';
 export const VIEW_KEY = 'calendar/view';
@@ -72,4 +78,21 @@ export const selectSuggestions = createLastResultSelector(
   ],
   (leads, followUps, dismissals, userId, now) =>
     listSuggestions({ leads, followUps, dismissals, userId, now }),
+);
+
+const selectRecentSearchEntries = createLastResultSelector([state => selectLeads(state)], leads =>
+  [...leads]
+    .sort((first, second) => compareTimestamps(second.updatedAt, first.updatedAt))
+    .map(buildSearchEntry),
+);
+
+/** Takes (state, query). The most recently changed lead comes first. */
+export const selectMatchingLeads = createLastResultSelector(
+  [
+    selectRecentSearchEntries,
+    (state, query) => query,
+    state => selectTags(state),
+    state => selectOrganization(state).defaultCountry,
+  ],
+  (entries, query, tags, defaultCountry) => searchLeads(entries, query, { tags, defaultCountry }),
 );

@@ -1,5 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { getSyncedRecords, restartApp, returnToApp } from '../../testing/deviceActions.js';
+import {
+  getSyncedRecords,
+  openDeepLink,
+  restartApp,
+  returnToApp,
+  setFontScale,
+} from '../../testing/deviceActions.js';
 import { fillField, pressButton, pressControl } from '../../testing/screenActions.js';
 import { renderLeadDetail } from '../leads/testing/renderLeadDetail.js';
 
@@ -78,4 +84,31 @@ test('Log a call adds the call to the timeline', async () => {
   await pressButton('Save call');
 
   expect(await screen.findByText('Call: Busy')).toBeOnTheScreen();
+});
+
+test('can still call when storage is full', async () => {
+  const { controls } = await renderLeadDetail();
+  controls.setStorageFull(true);
+  await pressButton('Call');
+
+  await pressButton('Call anyway');
+
+  expect(controls.getOpenedUrls()).toEqual(['tel:+919800000001']);
+});
+
+test("repeats a field's error in a toast with 200% text", async () => {
+  setFontScale(2);
+  await callAndReturn();
+
+  await pressButton('Save call');
+
+  expect(screen.getByRole('status')).toHaveTextContent('Choose how the call went.');
+});
+
+test('keeps asking for the outcome when a link opens another screen', async () => {
+  const device = await callAndReturn();
+
+  await openDeepLink(device, 'leadlark://calendar');
+
+  expect(screen.getByRole('heading', { name: 'How did the call go?' })).toBeOnTheScreen();
 });

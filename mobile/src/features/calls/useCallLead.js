@@ -7,13 +7,17 @@ import { useRuntime } from '../../app/RuntimeContext.js';
 import { showToast } from '../../design-system/toast.js';
 import { startContact } from '../messages/pendingContacts.js';
 
+const ERROR_MESSAGES = {
+  storage_write_failed: "This call can't be logged until you free up storage space.",
+};
+
 /**
  * Returns callLead(lead, { followUpId }), which opens the dialer and never rejects.
  * PendingContactPrompt asks for the outcome when the user returns.
  */
 export function useCallLead() {
   const dispatch = useDispatch();
-  const { clipboard } = useRuntime().services;
+  const { clipboard, linking } = useRuntime().services;
   // A double tap would otherwise ask for two outcomes.
   const isOpeningRef = useRef(false);
 
@@ -23,8 +27,8 @@ export function useCallLead() {
         return;
       }
       isOpeningRef.current = true;
+      const url = buildCallUrl(lead.phone);
       try {
-        const url = buildCallUrl(lead.phone);
         const hasOpened = await dispatch(startContact({ kind: 'call', lead, url, followUpId }));
         if (!hasOpened) {
           // iOS may report a cancelled call prompt in the same way, so this is not shown as an error.
@@ -33,11 +37,16 @@ export function useCallLead() {
         }
       } catch (error) {
         logUnexpectedError(error);
-        showToast({ type: 'error', message: getErrorMessage(error) });
+        // A full storage must not keep the user from calling.
+        const action = {
+          label: 'Call anyway',
+          onPress: () => linking.openUrl(url).catch(logUnexpectedError),
+        };
+        showToast({ type: 'error', message: getErrorMessage(error, ERROR_MESSAGES), action });
       } finally {
         isOpeningRef.current = false;
       }
     },
-    [clipboard, dispatch],
+    [clipboard, dispatch, linking],
   );
 }

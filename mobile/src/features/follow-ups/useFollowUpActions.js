@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useStore } from 'react-redux';
 import { v4 as createUuid } from 'uuid';
+import { createDoubleTapGuard } from '../../design-system/doubleTapGuard.js';
 import { formatRelativeDateTime } from '../../formatting/dates.js';
 import { useDispatchWithToast } from '../../hooks/useDispatchWithToast.js';
 import { ROUTES } from '../../navigation/routeNames.js';
 import { useCallLead } from '../calls/useCallLead.js';
+import { selectAvailableLead } from '../leads/leadSelectors.js';
 import { selectNextFollowUpsByLeadId } from './followUpSelectors.js';
 import {
   cancelFollowUp,
@@ -15,6 +17,11 @@ import {
   scheduleFollowUp,
 } from './followUpThunks.js';
 
+function selectNeedsNextFollowUp(state, leadId) {
+  const isLost = selectAvailableLead(state, leadId)?.status === 'lost';
+  return !isLost && !selectNextFollowUpsByLeadId(state).has(leadId);
+}
+
 /** Returns the `actions` of FollowUpCard, and the `sheet` that FollowUpSheets shows for them. */
 export function useFollowUpActions() {
   const navigation = useNavigation();
@@ -22,6 +29,7 @@ export function useFollowUpActions() {
   const dispatchWithToast = useDispatchWithToast();
   const callLead = useCallLead();
   const [sheet, setSheet] = useState(null);
+  const [runSingleTap] = useState(createDoubleTapGuard);
 
   const actions = useMemo(() => {
     function dispatchWithUndo(thunk, undoThunk, successMessage) {
@@ -48,7 +56,7 @@ export function useFollowUpActions() {
           reopenFollowUp(id),
           'Follow-up done',
         );
-        if (isSaved && !selectNextFollowUpsByLeadId(store.getState()).has(leadId)) {
+        if (isSaved && selectNeedsNextFollowUp(store.getState(), leadId)) {
           setSheet({ name: 'next', followUpId: id });
         }
       },
@@ -76,8 +84,9 @@ export function useFollowUpActions() {
       openForm: params => navigation.navigate(ROUTES.followUpForm, params),
       openMenu: ({ id }) => setSheet({ name: 'menu', followUpId: id }),
       closeSheet: () => setSheet(null),
+      runSingleTap,
     };
-  }, [callLead, dispatchWithToast, navigation, store]);
+  }, [callLead, dispatchWithToast, navigation, runSingleTap, store]);
 
   return { actions, sheet };
 }

@@ -1,10 +1,12 @@
 import { buildFollowUp, buildLead, buildTemplate } from '@leadlark/domain/testing/recordFactories';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { navigationRef } from '../../navigation/navigationRef.js';
 import { ROUTES } from '../../navigation/routeNames.js';
 import { getSyncedRecords, returnToApp } from '../../testing/deviceActions.js';
 import { renderApp } from '../../testing/renderApp.jsx';
 import { fillField, pressButton, pressControl } from '../../testing/screenActions.js';
+import { deleteLead } from '../leads/leadThunks.js';
 import { renderLeadDetail } from '../leads/testing/renderLeadDetail.js';
 import { listPendingContacts } from './pendingContacts.js';
 
@@ -37,6 +39,17 @@ describe('Compose', () => {
 
     await screen.findByText(/^Couldn't save on this phone/);
     expect(device.controls.getOpenedUrls()).toEqual([]);
+  });
+
+  test('returns to the list after its lead has been deleted', async () => {
+    const lead = buildLead();
+    const device = await renderLeadDetail({ lead });
+    await pressButton('WhatsApp');
+    await act(() => device.dispatch(deleteLead(lead.id)));
+
+    await pressButton('Go back');
+
+    expect(navigationRef.getCurrentRoute().name).toBe('Leads');
   });
 
   test('Undo restores the text that a template replaced', async () => {

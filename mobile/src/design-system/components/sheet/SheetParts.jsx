@@ -7,6 +7,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { SheetContentContext } from '../../contexts.js';
 import { useThemedStyles } from '../../hooks/useThemedStyles.js';
+import { maxFontScales } from '../../tokens/typography.js';
 import { IconButton } from '../IconButton.jsx';
 import { ScreenFooter } from '../ScreenFooter.jsx';
 import { ThemedText } from '../ThemedText.jsx';
@@ -43,7 +44,11 @@ export function SheetHeader() {
             {title}
           </ThemedText>
           {subtitle ? (
-            <ThemedText color="textSecondary" numberOfLines={3}>
+            <ThemedText
+              color="textSecondary"
+              numberOfLines={3}
+              maxFontSizeMultiplier={maxFontScales.title}
+            >
               {subtitle}
             </ThemedText>
           ) : null}

@@ -1,5 +1,6 @@
 import { usePortal } from '@gorhom/portal';
-import { useContext, useId, useLayoutEffect, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useId, useLayoutEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { RegisterSheetContext } from '../../contexts.js';
 import { useAndroidBack } from '../../hooks/useAndroidBack.js';
@@ -13,6 +14,7 @@ import { SheetSurface } from './SheetSurface.jsx';
  */
 export function SheetPortal({ visible, onClose, ...surfaceProps }) {
   const registerSheet = useContext(RegisterSheetContext);
+  const navigation = useContext(NavigationContext);
   const [phase, setPhase] = useState('closed');
   const [openCount, setOpenCount] = useState(0);
   // Each opening has its own key, so the content starts with fresh state and above other sheets.
@@ -26,6 +28,12 @@ export function SheetPortal({ visible, onClose, ...surfaceProps }) {
   }
 
   useAndroidBack(visible, onClose);
+
+  // A link or a notification can open another screen, which the sheet would cover.
+  useEffect(
+    () => (visible ? navigation?.addListener('blur', () => onClose()) : undefined),
+    [navigation, onClose, visible],
+  );
 
   // A layout effect, so that the keyboard is dismissed before an input in the sheet takes focus.
   useLayoutEffect(() => {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OpenSheetIdsContext, SheetContentContext } from '../../contexts.js';
+import { DOUBLE_TAP_MS } from '../../doubleTapGuard.js';
 import { spacing } from '../../tokens/layout.js';
 import { motion } from '../../tokens/motion.js';
 import { SheetBackdrop, SheetBackground, SheetFooter, SheetHeader } from './SheetParts.jsx';
@@ -28,8 +29,14 @@ export function SheetSurface({
   const sheetRef = useRef(null);
   const [footerHeight, setFooterHeight] = useState(0);
   const [isDraggedAway, setIsDraggedAway] = useState(false);
+  const [isOpening, setIsOpening] = useState(true);
   const isTopmost = visible && openSheetIds[openSheetIds.length - 1] === sheetId;
   const bottomPadding = spacing.lg + (footer ? footerHeight : insets.bottom);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsOpening(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
 
   useEffect(() => {
     if (!visible) {
@@ -95,8 +102,8 @@ export function SheetSurface({
         >
           {children}
         </GorhomBottomSheet>
-        {/* Absorbs the second tap of a double tap, which would repeat the sheet's action. */}
-        {!visible && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+        {/* Absorbs the second tap of a double tap on the control that opened or closed the sheet. */}
+        {(isOpening || !visible) && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       </View>
     </SheetContentContext>
   );

@@ -111,6 +111,16 @@ test('warns of skipped lost leads before a status change', async () => {
   ).toBeOnTheScreen();
 });
 
+test('asks for no reason when every selected lead is already lost', async () => {
+  await renderSelection();
+  await pressControl('checkbox', 'Asha Verma');
+  await pressButton('Set status');
+
+  await pressControl('radio', 'Lost');
+
+  expect(screen.getByRole('heading', { name: 'Nothing to change' })).toBeOnTheScreen();
+});
+
 test('cancels the open follow-ups of leads marked as lost', async () => {
   const device = await renderSelection({ followUp: [buildFollowUp({ leadId: LEADS[0].id })] });
 

@@ -18,9 +18,9 @@ import { PlanConfirmationSheet } from './PlanConfirmationSheet.jsx';
 export function BulkStatusSheet({ leads, visible, onClose, onSave }) {
   const followUpsById = useSelector(selectFollowUpsById);
   const [status, setStatus] = useState(null);
-  const isLost = status === 'lost';
   const plan = planStatusChange(status ? leads : [], { status });
-  const openFollowUps = isLost ? listAffectedFollowUps(plan, followUpsById) : [];
+  const needsLostReason = status === 'lost' && plan.leadCount > 0;
+  const openFollowUps = needsLostReason ? listAffectedFollowUps(plan, followUpsById) : [];
   const leadsText = formatCount(plan.leadCount, 'lead');
   const closeConfirmation = () => setStatus(null);
 
@@ -44,7 +44,7 @@ export function BulkStatusSheet({ leads, visible, onClose, onSave }) {
         onChange={setStatus}
       />
       <PlanConfirmationSheet
-        visible={status !== null && !isLost}
+        visible={status !== null && !needsLostReason}
         onClose={closeConfirmation}
         plan={plan}
         title={`Move ${leadsText} to ${LEAD_STATUS_LABELS[status]}?`}
@@ -53,7 +53,7 @@ export function BulkStatusSheet({ leads, visible, onClose, onSave }) {
         onConfirm={() => savePlan(plan)}
       />
       <LostReasonSheet
-        visible={isLost}
+        visible={needsLostReason}
         onClose={closeConfirmation}
         title={`Mark ${leadsText} as lost?`}
         subtitle={describeSkippedLeads(plan)}

@@ -1,42 +1,70 @@
 import { getMorningAfterDays } from '@leadlark/domain/followUps';
-import { compareTimestamps } from '@leadlark/domain/timestamps';
-import { createSelector } from '@reduxjs/toolkit';
+import { formatPhoneNumber } from '@leadlark/domain/phoneNumbers';
+import { useNavigation } from '@react-navigation/native';
 import { isFuture } from 'date-fns/isFuture';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { ChoiceSheet } from '../../../design-system/components/ChoiceSheet.jsx';
-import { selectLeads } from '../../leads/leadSelectors.js';
+import { ListBottomSheet } from '../../../design-system/components/BottomSheet.jsx';
+import { EmptyState } from '../../../design-system/components/EmptyState.jsx';
+import { OptionRow } from '../../../design-system/components/OptionRow.jsx';
+import { SearchField } from '../../../design-system/components/SearchField.jsx';
+import { ROUTES } from '../../../navigation/routeNames.js';
+import { selectMatchingLeads } from '../calendarSelectors.js';
 
-const NO_OPTIONS = [];
-
-const selectRecentLeadOptions = createSelector([state => selectLeads(state)], leads =>
-  [...leads]
-    .sort((first, second) => compareTimestamps(second.updatedAt, first.updatedAt))
-    .map(({ id, name, phone }) => ({
-      value: id,
-      label: name,
-      description: phone,
-      avatarName: name,
-    })),
-);
+const NO_LEADS = [];
 
 /** Asks for a lead, then opens the follow-up form with the morning of day if that is still ahead. */
 export function AddFollowUpSheet({ visible, day, onClose, onOpenForm }) {
-  const options = useSelector(state => (visible ? selectRecentLeadOptions(state) : NO_OPTIONS));
+  const navigation = useNavigation();
+  const [query, setQuery] = useState('');
+  const leads = useSelector(state => (visible ? selectMatchingLeads(state, query) : NO_LEADS));
+  const canSearch = leads.length > 0 || query !== '';
+
+  function closeSheet() {
+    setQuery('');
+    onClose();
+  }
+
+  function addLead() {
+    closeSheet();
+    navigation.navigate(ROUTES.leadForm);
+  }
 
   function chooseLead(leadId) {
     const morning = getMorningAfterDays(day, 0);
+    closeSheet();
     onOpenForm({ leadId, dueAt: isFuture(morning) ? morning : null });
   }
 
+  function renderLead({ item: { id, name, phone } }) {
+    const option = { label: name, description: formatPhoneNumber(phone), avatarName: name };
+    return <OptionRow option={option} selected={false} onPress={() => chooseLead(id)} />;
+  }
+
+  const emptyState = canSearch ? (
+    <EmptyState compact title="No matching leads" />
+  ) : (
+    <EmptyState
+      compact
+      icon={UserPlus}
+      title="A follow-up needs a lead"
+      action={{ label: 'Add a lead', onPress: addLead }}
+    />
+  );
+
   return (
-    <ChoiceSheet
+    <ListBottomSheet
       visible={visible}
-      onClose={onClose}
+      onClose={closeSheet}
       title="Follow up with"
-      options={options}
-      onChange={chooseLead}
-      searchLabel="Search by name or phone"
-      emptyMessage="Add a lead on the Leads tab first"
+      fullHeight={canSearch}
+      toolbar={
+        canSearch && (
+          <SearchField label="Search by name or phone" value={query} onChangeText={setQuery} />
+        )
+      }
+      listProps={{ data: leads, renderItem: renderLead, ListEmptyComponent: emptyState }}
     />
   );
 }

@@ -1,14 +1,19 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
+import { ErrorState } from '../../../design-system/components/ErrorState.jsx';
 import { LoadingSkeleton } from '../../../design-system/components/LoadingSkeleton.jsx';
 import { toggleValue } from '../../../design-system/selection.js';
 import { spacing } from '../../../design-system/tokens/layout.js';
 import { useFocusedSelector } from '../../../hooks/useFocusedSelector.js';
-import { selectHasCompletedFirstSync } from '../../../sync/syncSelectors.js';
+import { selectHasCompletedFirstSync, selectIsSyncFailing } from '../../../sync/syncSelectors.js';
+import { syncOrganization } from '../../../sync/syncThunks.js';
 import { FollowUpSheets } from '../../follow-ups/components/FollowUpSheets.jsx';
 import { useFollowUpActions } from '../../follow-ups/useFollowUpActions.js';
+import { useSyncRefreshControl } from '../../sync-status/useSyncRefreshControl.jsx';
 import { buildAgendaRows } from '../agendaRows.js';
 import {
   selectCalendarFollowUps,
@@ -21,8 +26,26 @@ import { AgendaRow } from './AgendaRow.jsx';
 /** FlashList would otherwise scroll the calendar away when another day has more rows. */
 const NO_POSITION_ANCHORING = { disabled: true };
 
+function FirstSyncState() {
+  const dispatch = useDispatch();
+  const isSyncFailing = useSelector(selectIsSyncFailing);
+
+  return isSyncFailing ? (
+    <ErrorState
+      compact
+      icon={CloudOff}
+      title="Your follow-ups have not loaded yet"
+      onRetry={() => dispatch(syncOrganization())}
+    />
+  ) : (
+    <LoadingSkeleton rowCount={3} style={styles.skeleton} />
+  );
+}
+
 export function AgendaList({ header, selectedDay, now }) {
   const listRef = useRef(null);
+  useScrollToTop(listRef);
+  const refreshControl = useSyncRefreshControl();
   const { actions, sheet } = useFollowUpActions();
   const [expandedSections, setExpandedSections] = useState([]);
   const [isAddSheetVisible, setIsAddSheetVisible] = useState(false);
@@ -76,7 +99,8 @@ export function AgendaList({ header, selectedDay, now }) {
         getItemType={row => row.type}
         renderItem={renderRow}
         ListHeaderComponent={header}
-        ListEmptyComponent={<LoadingSkeleton rowCount={3} style={styles.skeleton} />}
+        ListEmptyComponent={<FirstSyncState />}
+        refreshControl={refreshControl}
         maintainVisibleContentPosition={NO_POSITION_ANCHORING}
         contentContainerStyle={styles.content}
       />

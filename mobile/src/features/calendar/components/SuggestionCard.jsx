@@ -51,14 +51,14 @@ export function SuggestionCard({ suggestion, now, actions }) {
             aria-label={`Dismiss suggestion for ${lead.name}`}
             variant="plain"
             size="small"
-            onPress={handleDismiss}
+            onPress={() => actions.runSingleTap(handleDismiss)}
           />
           <Button
             label="Accept"
             aria-label={`Accept suggestion for ${lead.name}`}
             variant="tinted"
             size="small"
-            onPress={handleAccept}
+            onPress={() => actions.runSingleTap(handleAccept)}
           />
         </View>
       </View>

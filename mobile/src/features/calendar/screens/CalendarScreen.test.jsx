@@ -1,11 +1,18 @@
 import { AGENT_ID, buildFollowUp, buildLead } from '@leadlark/domain/testing/recordFactories';
 import { act, screen } from '@testing-library/react-native';
 import { ROUTES } from '../../../navigation/routeNames.js';
+import { createTestServer } from '../../../testing/createTestDevice.js';
 import { getSyncedRecords } from '../../../testing/deviceActions.js';
 import { renderApp } from '../../../testing/renderApp.jsx';
-import { pressButton, pressControl } from '../../../testing/screenActions.js';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  pullToRefresh,
+} from '../../../testing/screenActions.js';
 
 const TODAY_AT_15 = '2026-04-10T09:30:00.000Z';
+const TODAY_AT_16 = '2026-04-10T10:30:00.000Z';
 const TOMORROW_AT_10 = '2026-04-11T04:30:00.000Z';
 const lead = buildLead({ status: 'contacted', lastContactAt: '2026-04-06T04:30:00.000Z' });
 
@@ -115,6 +122,35 @@ describe('a follow-up', () => {
     expect(screen.queryByText('Schedule the next one?')).toBeNull();
   });
 
+  test('offers no next one for a lost lead', async () => {
+    const followUp = buildFollowUp({ leadId: lead.id, dueAt: TODAY_AT_15 });
+    await renderApp({
+      records: { lead: [{ ...lead, status: 'lost' }], followUp: [followUp] },
+      route: { name: ROUTES.calendar },
+    });
+
+    await pressControl('checkbox', /^Done/);
+
+    expect(screen.getByRole('checkbox', { name: /^Done/ })).toBeChecked();
+    expect(screen.queryByText('Schedule the next one?')).toBeNull();
+  });
+
+  test.each([
+    [200, 'scheduled'],
+    [400, 'done'],
+  ])('that is tapped %d ms after another was completed is %s', async (delayMs, expectedState) => {
+    const device = await renderCalendar({
+      followUps: [{ dueAt: TODAY_AT_15 }, { dueAt: TODAY_AT_16 }],
+    });
+    await pressControl('checkbox', /15:00/);
+    await act(() => jest.advanceTimersByTimeAsync(delayMs));
+
+    await pressControl('checkbox', /16:00/);
+
+    const followUps = await getSyncedRecords(device, 'followUp');
+    expect(followUps.find(({ dueAt }) => dueAt === TODAY_AT_16).state).toBe(expectedState);
+  });
+
   test('stays open when completing it cannot be saved', async () => {
     const { controls } = await renderCalendar();
     controls.setStorageFull(true);
@@ -200,4 +236,42 @@ describe('a suggestion', () => {
 
     expect(queryButton(/^Accept/)).toBeOnTheScreen();
   });
+});
+
+describe('Add follow-up', () => {
+  test('finds a lead by its number in the national spelling', async () => {
+    await renderCalendar();
+    await pressButton('Add follow-up');
+
+    await fillField('Search by name or phone', '098000 00001');
+
+    expect(screen.getByRole('radio', { name: 'Asha Verma' })).toBeOnTheScreen();
+  });
+
+  test('leads to the lead form when there are no leads', async () => {
+    await renderApp({ route: { name: ROUTES.calendar } });
+    await pressButton('Add follow-up');
+
+    await pressButton('Add a lead');
+
+    expect(screen.getByRole('heading', { name: 'New lead' })).toBeOnTheScreen();
+  });
+});
+
+test('syncs on pull to refresh', async () => {
+  const { server } = await renderCalendar({ followUps: [] });
+  server.seedRecords({ followUp: [buildFollowUp({ leadId: lead.id, dueAt: TODAY_AT_15 })] });
+
+  await pullToRefresh();
+
+  expect(queryButton('Asha Verma, Today, 15:00')).toBeOnTheScreen();
+});
+
+test('reports a failed first sync instead of loading', async () => {
+  const server = createTestServer();
+  server.registerHandler('GET /sync', () => ({ status: 503 }));
+
+  await renderApp({ server, route: { name: ROUTES.calendar } });
+
+  expect(screen.getByText('Your follow-ups have not loaded yet')).toBeOnTheScreen();
 });

@@ -9,6 +9,7 @@ import { Card } from '../../../design-system/components/Card.jsx';
 import { IconButton } from '../../../design-system/components/IconButton.jsx';
 import { ScalePressable } from '../../../design-system/components/ScalePressable.jsx';
 import { ThemedText } from '../../../design-system/components/ThemedText.jsx';
+import { useIsLargeText } from '../../../design-system/hooks/useIsLargeText.js';
 import { sizes, spacing } from '../../../design-system/tokens/layout.js';
 import { formatRelativeDateTime } from '../../../formatting/dates.js';
 import { SyncMark } from '../../sync-status/components/SyncMark.jsx';
@@ -43,6 +44,7 @@ function ContactButton({ followUp, lead, actions }) {
  * contact button; without it, the card opens the follow-up's form.
  */
 export function FollowUpCard({ followUp, lead, now, actions, showsLead = false, ownerName }) {
+  const isLargeText = useIsLargeText();
   const state = getFollowUpState(followUp, now);
   const isOpen = followUp.state === 'scheduled';
   const isOverdue = isFollowUpOverdue(followUp, now);
@@ -70,7 +72,7 @@ export function FollowUpCard({ followUp, lead, now, actions, showsLead = false, 
         label={`Done: ${label}`}
         checked={state === 'done'}
         disabled={state === 'cancelled'}
-        onPress={toggleCompletion}
+        onPress={() => actions.runSingleTap(toggleCompletion)}
       />
       <ScalePressable
         aria-label={label}
@@ -102,13 +104,15 @@ export function FollowUpCard({ followUp, lead, now, actions, showsLead = false, 
           </ThemedText>
         ) : null}
       </ScalePressable>
-      {isOpen && showsLead && <ContactButton followUp={followUp} lead={lead} actions={actions} />}
       {isOpen && (
-        <IconButton
-          icon={EllipsisVertical}
-          label={`Actions: ${label}`}
-          onPress={() => actions.openMenu(followUp)}
-        />
+        <View style={isLargeText ? styles.buttonColumn : styles.buttonRow}>
+          {showsLead && <ContactButton followUp={followUp} lead={lead} actions={actions} />}
+          <IconButton
+            icon={EllipsisVertical}
+            label={`Actions: ${label}`}
+            onPress={() => actions.openMenu(followUp)}
+          />
+        </View>
       )}
     </Card>
   );
@@ -124,6 +128,8 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
     paddingVertical: 10,
   },
+  buttonRow: { flexDirection: 'row' },
+  buttonColumn: { gap: spacing.sm, padding: spacing.sm, paddingLeft: 0 },
   statusRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -10,18 +10,10 @@ import { LoadingSkeleton } from '../../../design-system/components/LoadingSkelet
 import { ScreenScrollView } from '../../../design-system/components/ScreenScrollView.jsx';
 import { sizes } from '../../../design-system/tokens/layout.js';
 import { ROUTES } from '../../../navigation/routeNames.js';
-import {
-  selectHasCompletedFirstSync,
-  selectIsOffline,
-  selectSyncStatus,
-} from '../../../sync/syncSelectors.js';
+import { selectHasCompletedFirstSync, selectIsSyncFailing } from '../../../sync/syncSelectors.js';
 import { syncOrganization } from '../../../sync/syncThunks.js';
 import { selectHasActiveFilter } from '../leadListSelectors.js';
 import { filterCleared } from '../leadListSlice.js';
-
-function selectIsSyncFailing(state) {
-  return selectIsOffline(state) || selectSyncStatus(state).errorCode !== null;
-}
 
 function EmptyListContent() {
   const dispatch = useDispatch();

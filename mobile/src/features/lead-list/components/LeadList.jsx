@@ -1,9 +1,6 @@
-import { RefreshControl, StyleSheet } from 'react-native';
-import { useDispatch } from 'react-redux';
-import { usePendingAction } from '../../../design-system/hooks/usePendingAction.js';
-import { useTheme } from '../../../design-system/hooks/useTheme.js';
+import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../../design-system/tokens/layout.js';
-import { syncOrganization } from '../../../sync/syncThunks.js';
+import { useSyncRefreshControl } from '../../sync-status/useSyncRefreshControl.jsx';
 import { LeadListItem } from './LeadListItem.jsx';
 import { VirtualizedLeadList } from './VirtualizedLeadList.jsx';
 
@@ -13,24 +10,14 @@ function renderCard(cardProps) {
 
 /** Full-width lead cards with pull to refresh. listProps go to VirtualizedLeadList. */
 export function LeadList(listProps) {
-  const dispatch = useDispatch();
-  const { colors } = useTheme();
-  const [refreshLeads, isRefreshing] = usePendingAction(() => dispatch(syncOrganization()));
+  const refreshControl = useSyncRefreshControl();
 
   return (
     <VirtualizedLeadList
       aria-label="Leads"
       renderCard={renderCard}
       contentContainerStyle={styles.content}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refreshLeads}
-          tintColor={colors.textAccent}
-          colors={[colors.textAccent]}
-          progressBackgroundColor={colors.surfaceRaised}
-        />
-      }
+      refreshControl={refreshControl}
       {...listProps}
     />
   );

@@ -8,6 +8,7 @@ import { Avatar } from '../../../design-system/components/Avatar.jsx';
 import { SelectionMark } from '../../../design-system/components/SelectionMark.jsx';
 import { SwipeableRow } from '../../../design-system/components/SwipeableRow.jsx';
 import { ThemedText } from '../../../design-system/components/ThemedText.jsx';
+import { useIsLargeText } from '../../../design-system/hooks/useIsLargeText.js';
 import { spacing } from '../../../design-system/tokens/layout.js';
 import { ROUTES } from '../../../navigation/routeNames.js';
 import { useCallLead } from '../../calls/useCallLead.js';
@@ -23,6 +24,7 @@ const AVATAR_SIZE = 44;
 /** cardProps go to SelectableLeadCard. */
 export const LeadListItem = memo(function LeadListItem({ lead, ...cardProps }) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const callLead = useCallLead();
   const { assigneeName, valueText, dueText, isOverdue, accessibilityText } = useLeadSummary(lead);
   const swipeActions = [
@@ -46,19 +48,25 @@ export const LeadListItem = memo(function LeadListItem({ lead, ...cardProps }) {
           {...accessibilityProps}
           {...cardProps}
         >
-          <View style={styles.leading}>
-            {cardProps.isSelecting ? (
-              <SelectionMark checked={cardProps.isSelected} />
-            ) : (
-              <Avatar name={lead.name} size={AVATAR_SIZE} />
-            )}
-          </View>
+          {(cardProps.isSelecting || !isLargeText) && (
+            <View style={styles.leading}>
+              {cardProps.isSelecting ? (
+                <SelectionMark checked={cardProps.isSelected} />
+              ) : (
+                <Avatar name={lead.name} size={AVATAR_SIZE} />
+              )}
+            </View>
+          )}
           <View style={styles.content}>
             <View style={styles.textRow}>
-              <ThemedText variant="subheading" numberOfLines={1} style={styles.text}>
+              <ThemedText
+                variant="subheading"
+                numberOfLines={isLargeText ? 2 : 1}
+                style={styles.text}
+              >
                 {lead.name}
               </ThemedText>
-              <PriorityIndicator priority={lead.priority} />
+              {!isLargeText && <PriorityIndicator priority={lead.priority} />}
             </View>
             <View style={styles.textRow}>
               <ThemedText
@@ -73,6 +81,7 @@ export const LeadListItem = memo(function LeadListItem({ lead, ...cardProps }) {
             </View>
             <View style={styles.detailRow}>
               <LeadStatusBadge status={lead.status} />
+              {isLargeText && <PriorityIndicator priority={lead.priority} />}
               {valueText && <ThemedText variant="captionBold">{valueText}</ThemedText>}
               {dueText && (
                 <NextFollowUpLabel

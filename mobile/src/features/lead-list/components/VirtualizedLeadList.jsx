@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -26,6 +27,7 @@ export function VirtualizedLeadList({
   const openLead = useOpenLead();
   const isSelecting = selection?.isSelecting ?? false;
 
+  useScrollToTop(listRef);
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);

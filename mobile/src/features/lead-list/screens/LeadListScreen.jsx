@@ -1,8 +1,12 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { FloatingActionButton } from '../../../design-system/components/FloatingActionButton.jsx';
 import { ScreenContainer } from '../../../design-system/components/ScreenContainer.jsx';
+import { MaxFontScaleContext } from '../../../design-system/contexts.js';
+import { useRaisedToast } from '../../../design-system/hooks/useRaisedToast.js';
 import { spacing } from '../../../design-system/tokens/layout.js';
+import { maxFontScales } from '../../../design-system/tokens/typography.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { ROUTES } from '../../../navigation/routeNames.js';
 import { BulkActions } from '../../bulk-actions/components/BulkActions.jsx';
@@ -25,6 +29,7 @@ export function LeadListScreen({ navigation }) {
   const listState = useSelector(state => state.leadList);
   const LeadLayout = useSelector(selectIsBoardLayout) ? PipelineBoard : LeadList;
   const selection = useLeadSelection(leads);
+  useRaisedToast(useIsFocused());
 
   return (
     <ScreenContainer>
@@ -39,9 +44,11 @@ export function LeadListScreen({ navigation }) {
           />
         )}
       </View>
-      {leadCount > 0 && <LeadFilterBar resultCount={leads.length} />}
-      <SyncBanner style={styles.banner} />
-      <UnassignedLeadsBanner style={styles.banner} />
+      <MaxFontScaleContext value={maxFontScales.title}>
+        {leadCount > 0 && <LeadFilterBar resultCount={leads.length} />}
+        <SyncBanner style={styles.banner} />
+        <UnassignedLeadsBanner style={styles.banner} />
+      </MaxFontScaleContext>
       {leads.length > 0 ? (
         <LeadLayout leads={leads} selection={selection} scrollResetKey={listState} />
       ) : (

@@ -4,13 +4,18 @@ import {
   buildLead,
   buildMembership,
 } from '@leadlark/domain/testing/recordFactories';
-import { act, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { screen } from '@testing-library/react-native';
 import { buildErrorResponse } from '../../../../../dev/fakes/inMemoryServer.js';
 import { ROUTES } from '../../../navigation/routeNames.js';
 import { createTestServer } from '../../../testing/createTestDevice.js';
+import { openDeepLink } from '../../../testing/deviceActions.js';
 import { renderApp } from '../../../testing/renderApp.jsx';
-import { fillField, pressButton, pressControl } from '../../../testing/screenActions.js';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  pullToRefresh,
+} from '../../../testing/screenActions.js';
 
 const HOT_LEAD = buildLead({ name: 'Asha Verma', priority: 'hot', value: '250000.00' });
 const OTHER_LEAD = buildLead({ name: 'Bo Lin', phone: '+917319854321' });
@@ -65,7 +70,7 @@ test('syncs on pull to refresh', async () => {
   const { server } = await renderApp({ records: { lead: [HOT_LEAD] } });
   server.seedRecords({ lead: [OTHER_LEAD] });
 
-  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  await pullToRefresh();
 
   expect(listLeadNames()).toEqual(['Asha Verma', 'Bo Lin']);
 });
@@ -102,4 +107,13 @@ test('a subset lists only the given leads that are still available', async () =>
 
   expect(screen.getByText('1 lead')).toBeOnTheScreen();
   expect(listLeadNames()).toEqual(['Bo Lin']);
+});
+
+test('closes a sheet when a link opens another screen', async () => {
+  const device = await renderApp({ records: RECORDS });
+  await pressButton('Sort');
+
+  await openDeepLink(device, `leadlark://leads/${HOT_LEAD.id}`);
+
+  expect(screen.queryByRole('heading', { name: 'Sort by' })).toBeNull();
 });

@@ -8,6 +8,7 @@ import { Avatar } from '../../../design-system/components/Avatar.jsx';
 import { Badge } from '../../../design-system/components/Badge.jsx';
 import { ThemedText } from '../../../design-system/components/ThemedText.jsx';
 import { spacing } from '../../../design-system/tokens/layout.js';
+import { maxFontScales } from '../../../design-system/tokens/typography.js';
 import { selectCurrency } from '../../organizations/organizationSelectors.js';
 import { SyncMark } from '../../sync-status/components/SyncMark.jsx';
 import { LEAD_PRIORITY_TONES } from '../leadOptions.js';
@@ -25,6 +26,7 @@ export function LeadIdentity({ lead }) {
         role="heading"
         variant={lead.name.length > MAX_TITLE_LENGTH ? 'subheading' : 'title'}
         align="center"
+        maxFontSizeMultiplier={maxFontScales.title}
         selectable
         style={styles.name}
       >

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Banner } from '../../../design-system/components/Banner.jsx';
 import { Card } from '../../../design-system/components/Card.jsx';
 import { SectionHeader } from '../../../design-system/components/SectionHeader.jsx';
@@ -28,9 +28,7 @@ export function LeadStatusCard({ lead }) {
       {isLost ? (
         <Banner tone="red" title="Lost" message={lead.lostReason} />
       ) : (
-        <View style={styles.stepper}>
-          <StatusStepper status={lead.status} onChange={changeStatus} />
-        </View>
+        <StatusStepper status={lead.status} onChange={changeStatus} />
       )}
       <MarkLeadLostSheet
         leadId={lead.id}
@@ -43,5 +41,4 @@ export function LeadStatusCard({ lead }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: spacing.md },
-  stepper: { marginHorizontal: -spacing.md },
 });

@@ -11,6 +11,7 @@ import { ActivityListItem } from '../../activities/components/ActivityListItem.j
 import { LogCallButton } from '../../calls/components/LogCallButton.jsx';
 import { MessageListItem } from '../../messages/components/MessageListItem.jsx';
 import { MessageLogHeader } from '../../messages/components/MessageLogHeader.jsx';
+import { useSyncRefreshControl } from '../../sync-status/useSyncRefreshControl.jsx';
 import { LeadOverview } from './LeadOverview.jsx';
 
 /** The first row of every tab: the whole overview, or the actions above a history. */
@@ -20,6 +21,7 @@ const EMPTY_HISTORY = { messages: [], activities: [] };
 /** One virtualized list of header, the sticky tabs, and the rows of the selected tab. */
 export function LeadTabList({ lead, header, onScrollOffsetChange }) {
   const insets = useSafeAreaInsets();
+  const refreshControl = useSyncRefreshControl();
   const listRef = useRef(null);
   const headerHeightRef = useRef(0);
   const scrollOffsetRef = useRef(0);
@@ -95,6 +97,7 @@ export function LeadTabList({ lead, header, onScrollOffsetChange }) {
       ListHeaderComponent={<View onLayout={handleHeaderLayout}>{header}</View>}
       ListFooterComponent={tab === 'overview' ? null : <HistoryStatus history={history} />}
       contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
+      refreshControl={refreshControl}
       onScroll={handleScroll}
     />
   );

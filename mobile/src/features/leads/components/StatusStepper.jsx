@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Circle, Line, Path, Svg } from 'react-native-svg';
+import { ChipGroup } from '../../../design-system/components/ChipGroup.jsx';
 import { ScalePressable } from '../../../design-system/components/ScalePressable.jsx';
 import { ThemedText } from '../../../design-system/components/ThemedText.jsx';
+import { useIsLargeText } from '../../../design-system/hooks/useIsLargeText.js';
 import { useTheme } from '../../../design-system/hooks/useTheme.js';
 import { sizes, spacing } from '../../../design-system/tokens/layout.js';
 import { LEAD_STATUS_OPTIONS } from '../leadOptions.js';
@@ -13,9 +15,14 @@ const MARKER_CENTER = MARKER_SIZE / 2;
 /** Shows the statuses from new to converted. */
 export function StatusStepper({ status, onChange }) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const currentIndex = STEPS.findIndex(step => step.value === status);
   const colorName = status === 'converted' ? 'success' : 'textAccent';
 
+  // Five large labels do not fit in one row.
+  if (isLargeText) {
+    return <ChipGroup options={STEPS} value={status} onChange={onChange} />;
+  }
   return (
     <View role="radiogroup" aria-label="Status" style={styles.stepper}>
       <StepperTrack
@@ -101,7 +108,7 @@ function StepMarker({ isComplete, isCurrent, color }) {
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row' },
+  stepper: { flexDirection: 'row', marginHorizontal: -spacing.md },
   step: { flex: 1, minHeight: sizes.touchTarget, gap: spacing.xs },
   marker: { alignSelf: 'center' },
   // At 320 points the longest labels are wider than a step, and their neighbours are narrower.

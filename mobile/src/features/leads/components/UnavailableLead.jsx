@@ -9,7 +9,7 @@ import { ScreenContainer } from '../../../design-system/components/ScreenContain
 import { ScreenHeader } from '../../../design-system/components/ScreenHeader.jsx';
 import { ScreenScrollView } from '../../../design-system/components/ScreenScrollView.jsx';
 import { useThunkResult } from '../../../hooks/useThunkResult.js';
-import { selectIsOffline, selectSyncStatus } from '../../../sync/syncSelectors.js';
+import { selectIsSyncFailing } from '../../../sync/syncSelectors.js';
 import { syncOrganization } from '../../../sync/syncThunks.js';
 import { selectLeadsById } from '../leadSelectors.js';
 
@@ -30,7 +30,7 @@ function selectReason(state, leadId) {
   if (lead) {
     return lead.mergedIntoId ? 'outOfScope' : 'deleted';
   }
-  return selectIsOffline(state) || selectSyncStatus(state).errorCode ? 'notSynced' : 'outOfScope';
+  return selectIsSyncFailing(state) ? 'notSynced' : 'outOfScope';
 }
 
 /** Replaces a screen whose lead is absent. An alert can precede its lead, so this syncs first. */
@@ -39,9 +39,15 @@ export function UnavailableLead({ leadId }) {
   const reason = useSelector(state => selectReason(state, leadId));
   const { isLoading } = useThunkResult(syncOrganization);
 
+  /** The screen below is often about the same lead, and would repeat this message. */
+  function closeLeadScreens() {
+    const { routes, index } = navigation.getState();
+    navigation.pop(index - routes.findLastIndex(route => route.params?.leadId !== leadId));
+  }
+
   return (
     <ScreenContainer>
-      <ScreenHeader title="Lead" onBack={navigation.goBack} />
+      <ScreenHeader title="Lead" onBack={closeLeadScreens} />
       <ScreenScrollView>
         {isLoading && reason !== 'deleted' ? (
           <LoadingSkeleton rowCount={4} />
@@ -49,7 +55,7 @@ export function UnavailableLead({ leadId }) {
           <EmptyState
             title="Not available"
             tone="slate"
-            action={{ label: 'Go back', onPress: navigation.goBack }}
+            action={{ label: 'Go back', onPress: closeLeadScreens }}
             {...EXPLANATIONS[reason]}
           />
         )}

@@ -7,9 +7,14 @@ import {
 import { act, screen } from '@testing-library/react-native';
 import { navigationRequested } from '../../../navigation/navigationSlice.js';
 import { ROUTES } from '../../../navigation/routeNames.js';
-import { getSyncedRecords } from '../../../testing/deviceActions.js';
+import { getSyncedRecords, setFontScale } from '../../../testing/deviceActions.js';
 import { renderApp } from '../../../testing/renderApp.jsx';
-import { pressButton, pressControl } from '../../../testing/screenActions.js';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  pullToRefresh,
+} from '../../../testing/screenActions.js';
 import { renderLeadDetail } from '../testing/renderLeadDetail.js';
 
 describe('status', () => {
@@ -20,6 +25,15 @@ describe('status', () => {
     await pressControl('radio', 'Qualified');
 
     expect(await screen.findByText('Moved from New to Qualified')).toBeOnTheScreen();
+  });
+
+  test('can be changed with 200% text', async () => {
+    setFontScale(2);
+    const device = await renderLeadDetail();
+
+    await pressControl('radio', 'Qualified');
+
+    expect(await getSyncedRecords(device, 'lead')).toMatchObject([{ status: 'qualified' }]);
   });
 
   test('an offline change shows the pending-sync mark', async () => {
@@ -143,4 +157,42 @@ test('renders only part of a log of 500 messages', async () => {
   await pressControl('tab', 'Messages');
 
   expect((await screen.findAllByText('Hello')).length).toBeLessThan(50);
+});
+
+test('saves notes without opening the lead form', async () => {
+  const device = await renderLeadDetail();
+  await pressButton('Add notes');
+  await fillField('Notes', 'South-facing roof');
+
+  await pressButton('Save notes');
+
+  expect(await getSyncedRecords(device, 'lead')).toMatchObject([{ notes: 'South-facing roof' }]);
+});
+
+test("opens the mail app with the lead's address", async () => {
+  const { controls } = await renderLeadDetail({ lead: buildLead({ email: 'asha@example.com' }) });
+
+  await pressButton('Email asha@example.com');
+
+  expect(controls.getOpenedUrls()).toEqual(['mailto:asha@example.com']);
+});
+
+test('offers to copy the address when no mail app opens', async () => {
+  const device = await renderLeadDetail({ lead: buildLead({ email: 'asha@example.com' }) });
+  jest.spyOn(device.services.linking, 'openUrl').mockRejectedValue(new Error('no handler'));
+  await pressButton('Email asha@example.com');
+
+  await pressButton('Copy address');
+
+  expect(device.controls.getClipboardText()).toBe('asha@example.com');
+});
+
+test('syncs on pull to refresh', async () => {
+  const lead = buildLead();
+  const { server } = await renderLeadDetail({ lead });
+  server.seedRecords({ lead: [{ ...lead, name: 'Asha Rao' }] });
+
+  await pullToRefresh();
+
+  expect(screen.getByRole('heading', { name: 'Asha Rao' })).toBeOnTheScreen();
 });

@@ -16,7 +16,12 @@ export function CreateOrganizationSheet({ visible, onClose }) {
     >
       <SingleFieldForm
         schema={organizationSchema}
-        fieldProps={{ name: 'name', label: 'Organization name', autoCapitalize: 'words' }}
+        fieldProps={{
+          name: 'name',
+          label: 'Organization name',
+          autoCapitalize: 'words',
+          autoFocus: true,
+        }}
         submitLabel="Create"
         onSubmit={values => dispatch(createOrganization(values))}
       />

@@ -24,7 +24,7 @@ export function JoinOrganizationSheet({ visible, onClose }) {
       visible={visible}
       onClose={onClose}
       title="Join with code"
-      subtitle="Enter the 6-character code from your team's owner or manager."
+      subtitle="Your team's owner or manager has the 6-character code."
     >
       <SingleFieldForm
         schema={joinOrganizationSchema}
@@ -33,6 +33,7 @@ export function JoinOrganizationSheet({ visible, onClose }) {
           label: 'Invite code',
           autoCapitalize: 'characters',
           autoCorrect: false,
+          autoFocus: true,
         }}
         fieldErrorsByCode={FIELD_ERRORS_BY_CODE}
         submitLabel="Join"

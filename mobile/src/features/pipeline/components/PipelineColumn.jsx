@@ -5,7 +5,9 @@ import { useSelector } from 'react-redux';
 import { Badge } from '../../../design-system/components/Badge.jsx';
 import { ThemedText } from '../../../design-system/components/ThemedText.jsx';
 import { ToneDot } from '../../../design-system/components/ToneDot.jsx';
+import { MaxFontScaleContext } from '../../../design-system/contexts.js';
 import { useThemedStyles } from '../../../design-system/hooks/useThemedStyles.js';
+import { maxFontScales } from '../../../design-system/tokens/typography.js';
 import { formatCount, formatInteger } from '../../../formatting/text.js';
 import { VirtualizedLeadList } from '../../lead-list/components/VirtualizedLeadList.jsx';
 import { LEAD_STATUS_TONES } from '../../leads/leadOptions.js';
@@ -22,19 +24,21 @@ export function PipelineColumn({ column, width, onMove, ...listProps }) {
 
   return (
     <View style={[styles.column, { width }]}>
-      <View
-        accessible
-        role="heading"
-        aria-label={`${label}, ${formatCount(leads.length, 'lead')}, ${valueText}`}
-        style={styles.header}
-      >
-        <ToneDot tone={tone} size={10} />
-        <ThemedText variant="subheading">{label}</ThemedText>
-        <Badge label={formatInteger(leads.length)} tone={tone} />
-        <ThemedText variant="bodyBold" color="textSecondary" style={styles.totalValue}>
-          {valueText}
-        </ThemedText>
-      </View>
+      <MaxFontScaleContext value={maxFontScales.title}>
+        <View
+          accessible
+          role="heading"
+          aria-label={`${label}, ${formatCount(leads.length, 'lead')}, ${valueText}`}
+          style={styles.header}
+        >
+          <ToneDot tone={tone} size={10} />
+          <ThemedText variant="subheading">{label}</ThemedText>
+          <Badge label={formatInteger(leads.length)} tone={tone} />
+          <ThemedText variant="bodyBold" color="textSecondary" style={styles.totalValue}>
+            {valueText}
+          </ThemedText>
+        </View>
+      </MaxFontScaleContext>
       <VirtualizedLeadList
         aria-label={`${label} leads`}
         leads={leads}

@@ -9,6 +9,7 @@ import { useDispatchWithToast } from '../../../hooks/useDispatchWithToast.js';
 import { ROUTES } from '../../../navigation/routeNames.js';
 import {
   selectHasSchedulingFailed,
+  selectIsPermissionMissing,
   selectPermissions,
   selectPushStatus,
 } from '../../../notifications/notificationSelectors.js';
@@ -30,7 +31,7 @@ const PUSH_WARNING = {
 };
 
 function selectMostSevereWarning(state) {
-  if (!selectPermissions(state).canNotify) {
+  if (selectIsPermissionMissing(state)) {
     return PERMISSION_WARNING;
   }
   if (selectHasSchedulingFailed(state)) {

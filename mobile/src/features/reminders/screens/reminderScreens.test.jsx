@@ -1,4 +1,4 @@
-import { OWNER_ID } from '@leadlark/domain/testing/recordFactories';
+import { buildMembership, OWNER_ID } from '@leadlark/domain/testing/recordFactories';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { ROUTES } from '../../../navigation/routeNames.js';
@@ -29,6 +29,17 @@ installFakeClock();
 describe('the Calendar banner', () => {
   test('is absent while reminders can arrive', async () => {
     await renderRoute(ROUTES.calendar);
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test('is absent for a new solo user who has not been asked for the permission', async () => {
+    const server = createNotificationServer({ followUp: [], membership: [buildMembership()] });
+    const device = await createTestDevice({ server, userId: null });
+    device.controls.setNotificationPermission('notDetermined');
+    await device.signIn(OWNER_ID);
+
+    await renderDevice(device, { name: ROUTES.calendar });
 
     expect(screen.queryByRole('alert')).toBeNull();
   });
