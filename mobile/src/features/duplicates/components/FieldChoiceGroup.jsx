@@ -1,9 +1,7 @@
 import { LEAD_FIELD_LABELS } from '@leadlark/domain/labels';
 import { canCombineNotes, COMBINED_CHOICE } from '@leadlark/domain/leadMergePlan';
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { OptionRow } from '../../../design-system/components/OptionRow.jsx';
-import { SettingsGroup } from '../../../design-system/components/SettingsGroup.jsx';
+import { RadioGroup } from '../../../design-system/components/RadioGroup.jsx';
 import { selectActivityContext } from '../../activities/activitySelectors.js';
 import { formatFieldValue } from '../../activities/describeConflict.js';
 
@@ -32,17 +30,11 @@ export function FieldChoiceGroup({ leads, field, choice, onChange }) {
   const context = useSelector(selectActivityContext);
 
   return (
-    <View role="radiogroup" aria-label={LEAD_FIELD_LABELS[field]}>
-      <SettingsGroup title={LEAD_FIELD_LABELS[field]}>
-        {listOptions(leads, field, context).map(option => (
-          <OptionRow
-            key={option.value}
-            option={option}
-            selected={option.value === choice}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </SettingsGroup>
-    </View>
+    <RadioGroup
+      label={LEAD_FIELD_LABELS[field]}
+      options={listOptions(leads, field, context)}
+      value={choice}
+      onChange={onChange}
+    />
   );
 }

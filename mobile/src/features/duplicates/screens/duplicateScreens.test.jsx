@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { ROUTES } from '../../../navigation/routeNames.js';
 import { getSyncedRecords } from '../../../testing/deviceActions.js';
 import { renderApp } from '../../../testing/renderApp.jsx';
-import { pressControl } from '../../../testing/screenActions.js';
+import { pressButton, pressControl } from '../../../testing/screenActions.js';
 
 // With real timers, the toast's animation updates state outside act().
 beforeEach(() => {
@@ -19,13 +19,13 @@ async function openComparison(olderFields, newerFields, otherRecords) {
     records: { lead: leads, ...otherRecords },
     route: { name: ROUTES.duplicateList },
   });
-  await pressControl('button', 'Compare');
+  await pressButton('Compare');
   return device;
 }
 
 async function confirmMerge() {
-  await pressControl('button', 'Merge');
-  await pressControl('button', 'Merge leads');
+  await pressButton('Merge');
+  await pressButton('Merge leads');
 }
 
 async function getRemainingLeads(device) {
@@ -71,9 +71,9 @@ test('refuses to move a lead to a deactivated assignee', async () => {
 
 test('lists the pair again when Keep both is undone', async () => {
   await openComparison();
-  await pressControl('button', 'Keep both');
+  await pressButton('Keep both');
 
-  await pressControl('button', 'Undo');
+  await pressButton('Undo');
 
   expect(screen.getByText('1 shared phone number')).toBeOnTheScreen();
 });
@@ -87,4 +87,10 @@ test('replaces the comparison when one lead has been deleted', async () => {
   });
 
   expect(screen.getByText('No longer duplicates')).toBeOnTheScreen();
+});
+
+test('shows "Not available" to an agent', async () => {
+  await renderApp({ route: { name: ROUTES.duplicateList }, userId: AGENT_ID });
+
+  expect(screen.getByText('Not available')).toBeOnTheScreen();
 });

@@ -8,13 +8,13 @@ import { ScreenScrollView } from '../../../design-system/components/ScreenScroll
 import { selectCanManage } from '../organizationSelectors.js';
 
 /** A stack screen for owners and managers. A sync can change the user's role while it is open. */
-export function ManagerScreen({ children, ...headerProps }) {
+export function ManagerScreen({ title, children, ...headerProps }) {
   const navigation = useNavigation();
   const canManage = useSelector(selectCanManage);
 
   return (
     <ScreenContainer>
-      <ScreenHeader onBack={navigation.goBack} {...headerProps} />
+      <ScreenHeader title={title} onBack={navigation.goBack} {...(canManage && headerProps)} />
       {canManage ? (
         children
       ) : (
