@@ -1,11 +1,11 @@
 import { Button } from '../design-system/components/Button.jsx';
 import { FormTextField } from '../design-system/components/FormFields.jsx';
 import { SubmitErrorBanner } from './SubmitErrorBanner.jsx';
-import { useValidatedForm } from './useValidatedForm.js';
+import { useSheetForm } from './useSheetForm.js';
 
-/** A form of one text field and its button, for a sheet. formOptions go to useValidatedForm. */
+/** A form of one text field and its button, for a sheet. formOptions go to useSheetForm. */
 export function SingleFieldForm({ fieldProps, defaultValue = '', submitLabel, ...formOptions }) {
-  const { control, submit, isSubmitting } = useValidatedForm({
+  const { control, submit, isSubmitting } = useSheetForm({
     defaultValues: { [fieldProps.name]: defaultValue },
     ...formOptions,
   });
@@ -15,7 +15,7 @@ export function SingleFieldForm({ fieldProps, defaultValue = '', submitLabel, ..
       <FormTextField
         control={control}
         returnKeyType="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={fieldProps.multiline ? undefined : submit}
         {...fieldProps}
       />
       <SubmitErrorBanner control={control} />

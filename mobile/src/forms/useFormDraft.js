@@ -13,7 +13,7 @@ function getDraft(form) {
 
 /**
  * Keeps the edits of form under draftKey when it unmounts or the app leaves the
- * foreground, until markSaved is called.
+ * foreground, until markSaved is called. Does nothing without draftKey.
  */
 export function useFormDraft(form, draftKey) {
   const store = useStore();
@@ -21,6 +21,9 @@ export function useFormDraft(form, draftKey) {
   const isSavedRef = useRef(false);
 
   useEffect(() => {
+    if (!draftKey) {
+      return undefined;
+    }
     const storageKey = `draft/${draftKey}`;
     const { activeOrgId } = store.getState().session;
     Object.entries(selectLocalValue(store.getState(), storageKey) ?? {}).forEach(([name, value]) =>

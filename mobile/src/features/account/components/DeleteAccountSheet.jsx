@@ -1,6 +1,6 @@
 import { passwordField } from '@leadlark/domain/schemas/accountSchemas';
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { object } from 'yup';
 import { Banner } from '../../../design-system/components/Banner.jsx';
 import { BottomSheet } from '../../../design-system/components/BottomSheet.jsx';
@@ -9,8 +9,10 @@ import { ThemedText } from '../../../design-system/components/ThemedText.jsx';
 import { showToast } from '../../../design-system/toast.js';
 import { SubmitErrorBanner } from '../../../forms/SubmitErrorBanner.jsx';
 import { useValidatedForm } from '../../../forms/useValidatedForm.js';
+import { selectTotalUnsyncedCount } from '../../../sync/syncSelectors.js';
 import { PasswordField } from '../../auth/components/PasswordField.jsx';
 import { deleteAccount } from '../accountThunks.js';
+import { UnsyncedLossBanner } from './UnsyncedLossBanner.jsx';
 
 const passwordSchema = object({ password: passwordField });
 
@@ -20,6 +22,7 @@ const FIELD_ERRORS_BY_CODE = {
 
 function DeleteAccountForm() {
   const dispatch = useDispatch();
+  const unsyncedCount = useSelector(selectTotalUnsyncedCount);
   const [ownedTeamNames, setOwnedTeamNames] = useState([]);
 
   async function requestDeletion(values) {
@@ -47,6 +50,7 @@ function DeleteAccountForm() {
         Organizations where you work alone are erased with all their leads. You leave your teams,
         which keep the leads you worked on. This cannot be undone.
       </ThemedText>
+      <UnsyncedLossBanner changeCount={unsyncedCount} />
       <PasswordField control={control} returnKeyType="done" />
       {ownedTeamNames.length > 0 && (
         <Banner

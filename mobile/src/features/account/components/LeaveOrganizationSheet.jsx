@@ -1,10 +1,9 @@
 import { useSelector } from 'react-redux';
-import { Banner } from '../../../design-system/components/Banner.jsx';
 import { ConfirmationSheet } from '../../../design-system/components/ConfirmationSheet.jsx';
-import { formatCount } from '../../../formatting/text.js';
 import { useDispatchWithToast } from '../../../hooks/useDispatchWithToast.js';
 import { selectUnsyncedCount } from '../../../sync/syncSelectors.js';
 import { leaveOrganization } from '../accountThunks.js';
+import { UnsyncedLossBanner } from './UnsyncedLossBanner.jsx';
 
 const ERROR_MESSAGES = {
   ownership_transfer_required: 'You are now the owner. Transfer ownership before you leave.',
@@ -31,12 +30,7 @@ export function LeaveOrganizationSheet({ organizationName, visible, onClose }) {
       destructive
       onConfirm={handleConfirm}
     >
-      {unsyncedCount > 0 && (
-        <Banner
-          tone="red"
-          message={`${formatCount(unsyncedCount, 'unsynced change')} will be lost.`}
-        />
-      )}
+      <UnsyncedLossBanner changeCount={unsyncedCount} />
     </ConfirmationSheet>
   );
 }

@@ -28,6 +28,7 @@ export function NameSheet({ displayName, visible, onClose }) {
           autoComplete: 'name',
         }}
         defaultValue={displayName}
+        draftKey="displayName"
         submitLabel="Save"
         onSubmit={saveName}
       />

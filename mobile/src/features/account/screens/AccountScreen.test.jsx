@@ -1,11 +1,17 @@
 import { AGENT_ID, MANAGER_ID } from '@leadlark/domain/testing/recordFactories';
 import { act, screen } from '@testing-library/react-native';
 import { buildErrorResponse } from '../../../../../dev/fakes/inMemoryServer.js';
+import { motion } from '../../../design-system/tokens/motion.js';
 import { ROUTES } from '../../../navigation/routeNames.js';
+import { saveTestLead } from '../../../testing/leadActions.js';
 import { renderApp } from '../../../testing/renderApp.jsx';
 import { fillField, pressButton, pressControl } from '../../../testing/screenActions.js';
 
 const route = { name: ROUTES.account };
+
+beforeEach(() => {
+  jest.useFakeTimers();
+});
 
 test('shows the new name after saving it', async () => {
   const { server } = await renderApp({ route });
@@ -21,6 +27,31 @@ test('shows the new name after saving it', async () => {
 
   expect(await screen.findByRole('button', { name: 'Name' })).toHaveTextContent(/Olivia Rao/);
 });
+
+test('keeps a typed name after its sheet is dismissed', async () => {
+  await renderApp({ route });
+  await pressButton('Name');
+  await fillField('Your name', 'Olivia Rao');
+  await pressButton('Close');
+  await act(() => jest.advanceTimersByTimeAsync(motion.durationMs.slow));
+
+  await pressButton('Name');
+
+  expect(await screen.findByLabelText('Your name')).toHaveDisplayValue('Olivia Rao');
+});
+
+test.each(['Leave organization', 'Delete account'])(
+  '"%s" warns about an unsynced change',
+  async rowLabel => {
+    const device = await renderApp({ route, userId: AGENT_ID });
+    device.server.registerHandler('POST /sync/outbox', () => buildErrorResponse(403, 'forbidden'));
+    await act(() => saveTestLead(device, 'Meera Rao'));
+
+    await pressButton(rowLabel);
+
+    expect(await screen.findByText('1 unsynced change will be lost.')).toBeOnTheScreen();
+  },
+);
 
 test('shows a wrong current password at its field', async () => {
   const { server } = await renderApp({ route });

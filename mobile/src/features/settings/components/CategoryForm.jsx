@@ -4,7 +4,7 @@ import { FormChipGroup, FormTextField } from '../../../design-system/components/
 import { resolveToneName, TONE_NAMES } from '../../../design-system/tokens/tones.js';
 import { SubmitErrorBanner } from '../../../forms/SubmitErrorBanner.jsx';
 import { buildUniqueNameSchema } from '../../../forms/uniqueNameSchema.js';
-import { useValidatedForm } from '../../../forms/useValidatedForm.js';
+import { useSheetForm } from '../../../forms/useSheetForm.js';
 
 const COLOR_OPTIONS = TONE_NAMES.map(tone => ({
   value: tone,
@@ -16,8 +16,9 @@ function findUnusedColor(categories) {
   return TONE_NAMES.find(tone => categories.every(({ color }) => color !== tone)) ?? TONE_NAMES[0];
 }
 
-export function CategoryForm({ record: category, records: categories, onSubmit }) {
-  const { control, submit, isSubmitting } = useValidatedForm({
+export function CategoryForm({ record: category, records: categories, draftKey, onSubmit }) {
+  const { control, submit, isSubmitting } = useSheetForm({
+    draftKey,
     schema: buildUniqueNameSchema(categorySchema, categories, category),
     defaultValues: category
       ? { name: category.name, color: resolveToneName(category.color) }

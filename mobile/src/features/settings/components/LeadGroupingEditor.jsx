@@ -18,7 +18,7 @@ function describeDeletion(entity, leadCount) {
 
 /**
  * Lists, adds, edits and deletes the records that group leads: entity is category or tag. Form
- * receives `record` (null for a new one), `records` and `onSubmit`.
+ * receives `record` (null for a new one), `records`, `draftKey` and `onSubmit`.
  */
 export function LeadGroupingEditor({
   entity,
@@ -53,7 +53,7 @@ export function LeadGroupingEditor({
           description={formatCount(getLeadCount(record), 'lead')}
           icon={icon}
           tone={getTone?.(record)}
-          trailing={<SyncMark recordId={record.id} />}
+          badge={<SyncMark recordId={record.id} />}
           onPress={() => openForm(record)}
         />
       </Card>
@@ -75,7 +75,12 @@ export function LeadGroupingEditor({
         onClose={closeSheet}
         title={editedRecord ? `Edit ${entity}` : `New ${entity}`}
       >
-        <Form record={editedRecord} records={records} onSubmit={saveRecord} />
+        <Form
+          record={editedRecord}
+          records={records}
+          draftKey={`${entity}/${editedRecord?.id ?? 'new'}`}
+          onSubmit={saveRecord}
+        />
         {editedRecord && (
           <Button
             label={`Delete ${entity}`}

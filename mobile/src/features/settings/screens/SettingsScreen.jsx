@@ -70,7 +70,7 @@ const DATA_LINKS = [
   { label: 'Import leads', icon: FileUp, route: ROUTES.leadImport },
   { label: 'Export', icon: FileDown, route: ROUTES.export },
   { label: 'Trash', icon: Trash, route: ROUTES.trash },
-  { label: 'Sync status', icon: RefreshCw, trailing: <UnsyncedBadge />, route: ROUTES.syncStatus },
+  { label: 'Sync status', icon: RefreshCw, badge: <UnsyncedBadge />, route: ROUTES.syncStatus },
 ];
 
 export function SettingsScreen({ navigation }) {

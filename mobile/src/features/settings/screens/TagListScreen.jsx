@@ -1,24 +1,10 @@
-import { tagSchema } from '@leadlark/domain/schemas/recordSchemas';
 import Tag from 'lucide-react-native/icons/tag';
 import { useSelector } from 'react-redux';
-import { SingleFieldForm } from '../../../forms/SingleFieldForm.jsx';
-import { buildUniqueNameSchema } from '../../../forms/uniqueNameSchema.js';
 import { selectLeadCountsByTagId } from '../../leads/leadCountSelectors.js';
 import { ManagerScreen } from '../../organizations/components/ManagerScreen.jsx';
 import { selectTags } from '../../organizations/organizationSelectors.js';
 import { LeadGroupingEditor } from '../components/LeadGroupingEditor.jsx';
-
-function TagForm({ record: tag, records: tags, onSubmit }) {
-  return (
-    <SingleFieldForm
-      schema={buildUniqueNameSchema(tagSchema, tags, tag)}
-      fieldProps={{ name: 'name', label: 'Tag name', autoCapitalize: 'sentences' }}
-      defaultValue={tag?.name}
-      submitLabel="Save"
-      onSubmit={onSubmit}
-    />
-  );
-}
+import { TagForm } from '../components/TagForm.jsx';
 
 export function TagListScreen() {
   const tags = useSelector(selectTags);

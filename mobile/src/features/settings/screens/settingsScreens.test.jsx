@@ -5,8 +5,10 @@ import {
   buildMembership,
   buildTag,
   buildTemplate,
+  MANAGER_ID,
 } from '@leadlark/domain/testing/recordFactories';
 import { act, screen } from '@testing-library/react-native';
+import { motion } from '../../../design-system/tokens/motion.js';
 import { ROUTES } from '../../../navigation/routeNames.js';
 import { listDeviceLeadNames } from '../../../testing/leadActions.js';
 import { renderApp } from '../../../testing/renderApp.jsx';
@@ -16,6 +18,10 @@ import {
   selectOrganization,
   selectTemplates,
 } from '../../organizations/organizationSelectors.js';
+
+beforeEach(() => {
+  jest.useFakeTimers();
+});
 
 describe('Settings', () => {
   const route = { name: ROUTES.settings };
@@ -70,6 +76,29 @@ describe('Categories and Tags', () => {
     expect(listDeviceLeadNames(device)).toEqual(['Asha Verma']);
   });
 
+  describe.each([
+    ['category', ROUTES.categories, 'Category name'],
+    ['tag', ROUTES.tags, 'Tag name'],
+  ])('the form of a new %s', (entity, routeName, fieldLabel) => {
+    async function reopenFormAfter(buttonName) {
+      await renderApp({ route: { name: routeName } });
+      await pressButton(`Add ${entity}`);
+      await fillField(fieldLabel, 'Subsidy');
+      await pressButton(buttonName);
+      await act(() => jest.advanceTimersByTimeAsync(motion.durationMs.slow));
+      await pressButton(`Add ${entity}`);
+      return screen.findByLabelText(fieldLabel);
+    }
+
+    test('keeps the typed name after it is dismissed', async () => {
+      expect(await reopenFormAfter('Close')).toHaveDisplayValue('Subsidy');
+    });
+
+    test('is empty again after a save', async () => {
+      expect(await reopenFormAfter('Save')).toHaveDisplayValue('');
+    });
+  });
+
   test('refuses a tag name that differs from another only in case', async () => {
     const records = { tag: [buildTag({ name: 'Rooftop' })] };
     await renderApp({ route: { name: ROUTES.tags }, records });
@@ -104,6 +133,27 @@ describe('Template form', () => {
     await fillField('Message', 'Hi {nmae}');
 
     expect(screen.getByText(/\{nmae\} is not a placeholder/)).toBeOnTheScreen();
+  });
+
+  test('lets a manager go back after a demotion with edited text', async () => {
+    const device = await renderApp({ ...appOptions, userId: MANAGER_ID });
+    await fillField('Message', 'Hello again');
+    const manager = device.server
+      .getRecords('membership')
+      .find(({ userId }) => userId === MANAGER_ID);
+    device.server.seedRecords({ membership: [{ ...manager, role: 'agent' }] });
+    await act(() => device.sync());
+    await screen.findByText('Not available');
+
+    await pressButton('Back');
+
+    expect(screen.queryByText('Not available')).toBeNull();
+  });
+
+  test('offers an agent no deletion', async () => {
+    await renderApp({ ...appOptions, userId: AGENT_ID });
+
+    expect(screen.queryByRole('button', { name: 'Delete template' })).toBeNull();
   });
 
   test('keeps the edited text when a colleague has deleted the template', async () => {
