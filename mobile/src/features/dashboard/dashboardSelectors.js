@@ -1,7 +1,7 @@
+import { buildBoardColumns } from '@leadlark/domain/boardColumns';
 import { LEAD_STATUSES } from '@leadlark/domain/constants';
 import { isLeadOpen } from '@leadlark/domain/leadStatus';
 import { groupByOwner } from '@leadlark/domain/reports/followUpMetrics';
-import { groupRecords } from '@leadlark/domain/grouping';
 import { summarizeConversion } from '@leadlark/domain/reports/leadMetrics';
 import { getPreviousPeriod } from '@leadlark/domain/reports/periods';
 import { createSelector } from '@reduxjs/toolkit';
@@ -18,15 +18,12 @@ const selectConversionReport = createSelector(
   }),
 );
 
-const selectPipeline = createSelector([state => selectLeads(state)], leads => {
-  const leadsByStatus = groupRecords(leads, lead => lead.status);
-  return {
-    leadCount: leads.length,
-    stages: LEAD_STATUSES.map(status => ({ status, leads: leadsByStatus.get(status) ?? [] })),
-    uncontactedLeads: leads.filter(lead => lead.status === 'new' && lead.firstContactAt === null),
-    unassignedLeads: leads.filter(lead => lead.assigneeId === null && isLeadOpen(lead)),
-  };
-});
+const selectPipeline = createSelector([state => selectLeads(state)], leads => ({
+  leadCount: leads.length,
+  stages: buildBoardColumns(leads, LEAD_STATUSES),
+  uncontactedLeads: leads.filter(lead => lead.status === 'new' && lead.firstContactAt === null),
+  unassignedLeads: leads.filter(lead => lead.assigneeId === null && isLeadOpen(lead)),
+}));
 
 /** Takes (state, { period, now }), where period contains now. */
 export const selectDashboard = createSelector(

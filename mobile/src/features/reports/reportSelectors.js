@@ -7,6 +7,7 @@ import { sortByText } from '../../formatting/text.js';
 import { selectCurrentMember } from '../../sync/recordSelectors.js';
 import { selectFollowUpsById } from '../follow-ups/followUpSelectors.js';
 import { selectLeads, selectLeadsById } from '../leads/leadSelectors.js';
+import { getMemberName } from '../organizations/memberNames.js';
 import {
   selectCanManage,
   selectMembersByUserId,
@@ -42,7 +43,10 @@ export const selectReport = createTimedSelector(
   (leads, followUps, period, now) => buildReport({ leads, followUps }, period, now),
 );
 
-/** Takes (state, { summary, activities, now }), where activities are those of the summary's period. */
+/**
+ * Takes (state, { summary, activities, now }), where activities are those of the summary's period.
+ * Returns the rows of rankMembers, each with a name.
+ */
 export const selectMemberRanking = createTimedSelector(
   [
     state => selectMembersByUserId(state),
@@ -54,7 +58,11 @@ export const selectMemberRanking = createTimedSelector(
   ],
   (membersByUserId, leadsById, followUps, overdueFollowUps, summary, activities) => {
     const members = sortByText(Array.from(membersByUserId.values()), 'displayName');
-    return rankMembers({ members, leadsById, followUps, overdueFollowUps, activities }, summary);
+    const records = { members, leadsById, followUps, overdueFollowUps, activities };
+    return rankMembers(records, summary).map(row => ({
+      ...row,
+      name: getMemberName(membersByUserId, row.member.userId),
+    }));
   },
 );
 

@@ -20,7 +20,20 @@ function formatLabelWithUnit({ label, unit }, currency) {
   return unitText ? `${label} (${unitText})` : label;
 }
 
-export function buildReportSheets(report, { title, currency }) {
+function buildTeamSheet(memberRows) {
+  return buildSheet(
+    'Team',
+    ['Teammate', 'Leads handled', 'Conversions', 'Follow-ups done'],
+    memberRows.map(({ name, handledLeads, convertedLeads, doneFollowUps }) => [
+      name,
+      handledLeads.length,
+      convertedLeads.length,
+      doneFollowUps.length,
+    ]),
+  );
+}
+
+export function buildReportSheets(report, { title, currency, memberRows }) {
   const summaries = [report.summary, report.previousSummary];
   return [
     buildSheet(
@@ -55,5 +68,6 @@ export function buildReportSheets(report, { title, currency }) {
       ['Reason', 'Leads'],
       report.lostReasons.map(({ reason, leads }) => [formatLostReason(reason), leads.length]),
     ),
+    ...(memberRows.length > 0 ? [buildTeamSheet(memberRows)] : []),
   ];
 }

@@ -51,9 +51,10 @@ export function ActivityFeedHeader({ userId, onChangeUserId }) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.lg,
+    columnGap: spacing.lg,
   },
   chip: { flexShrink: 1 },
 });

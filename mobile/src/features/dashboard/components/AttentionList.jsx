@@ -33,7 +33,7 @@ function OverdueMemberRow({ ownerId, followUps }) {
   );
 }
 
-/** Renders nothing when no member is behind and no lead is waiting. */
+/** Renders nothing without overdue, uncontacted or unassigned items. */
 export function AttentionList({ pipeline, overdueGroups }) {
   const canManageTeam = useSelector(selectCanManageTeam);
   const createDrillDown = useDrillDown();

@@ -32,6 +32,10 @@ export function EmptyDashboard({ now }) {
             icon: Plus,
             onPress: () => navigation.navigate(ROUTES.leadForm),
           }}
+          secondaryAction={{
+            label: 'Import leads',
+            onPress: () => navigation.navigate(ROUTES.leadImport),
+          }}
         />
       )}
     </ScreenScrollView>

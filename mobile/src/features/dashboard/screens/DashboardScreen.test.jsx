@@ -27,7 +27,8 @@ function renderDashboard({ records, ...options } = {}) {
 function listLabels(pattern) {
   return screen
     .queryAllByLabelText(pattern)
-    .map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
+    .map(({ props }) => props['aria-label'] ?? props.accessibilityLabel)
+    .map(label => label.replaceAll('\u00A0', ' '));
 }
 
 describe('the figures', () => {
@@ -40,7 +41,7 @@ describe('the figures', () => {
       'Conversion rate, 40.0%, 2 converted, 5 new\nLast week: 25.0%',
       'Overdue follow-ups, 3, 2 with Anita',
       'New leads, 5, Last week: 4',
-      'Won value, ₹3 L, Last week: ₹1\u00A0L',
+      'Won value, ₹3 L, Last week: ₹1 L',
     ]);
   });
 
@@ -55,6 +56,12 @@ describe('the figures', () => {
     ]);
   });
 
+  test('keep each number of a caption on one line with its unit', async () => {
+    await renderDashboard();
+
+    expect(screen.getByText(/^Last week: ₹1/).props.children).toBe('Last week: ₹1\u00A0L');
+  });
+
   test('have a dash for the rate of a day without new leads', async () => {
     await renderDashboard({ time: '04-07 12:00' });
 
@@ -63,16 +70,16 @@ describe('the figures', () => {
     expect(screen.getByLabelText(/^Conversion rate, —, 1 converted, 0 new/)).toBeOnTheScreen();
   });
 
-  test('count each status in the pipeline', async () => {
+  test('give the count and value of each status in the pipeline', async () => {
     await renderDashboard();
 
-    expect(listLabels(/^\w+, \d+ leads?$/)).toEqual([
-      'New, 3 leads',
-      'Contacted, 0 leads',
-      'Qualified, 0 leads',
-      'Proposal, 1 lead',
-      'Converted, 3 leads',
-      'Lost, 3 leads',
+    expect(listLabels(/^\w+, \d+ leads?, ₹/)).toEqual([
+      'New, 3 leads, ₹7,500',
+      'Contacted, 0 leads, ₹0',
+      'Qualified, 0 leads, ₹0',
+      'Proposal, 1 lead, ₹30,000',
+      'Converted, 3 leads, ₹4 L',
+      'Lost, 3 leads, ₹49,000',
     ]);
   });
 
@@ -97,7 +104,7 @@ describe('the figures', () => {
   test.each([
     [/^Conversion rate,/, ['E', 'B']],
     [/^Overdue follow-ups,/, ['H', 'D']],
-    ['Lost, 3 leads', ['G', 'F', 'C']],
+    ['Lost, 3 leads, ₹49,000', ['G', 'F', 'C']],
     ['Not contacted yet', ['J', 'I', 'D']],
     ['Unassigned', ['I']],
     ['Anita Agent', ['H']],
@@ -172,4 +179,12 @@ test('offers to add a lead when there is none', async () => {
   await pressButton('Add a lead');
 
   expect(screen.getByRole('heading', { name: 'New lead' })).toBeOnTheScreen();
+});
+
+test('offers an import when there is no lead', async () => {
+  await renderDashboard({ records: { lead: [], followUp: [], activity: [] } });
+
+  await pressButton('Import leads');
+
+  expect(screen.getByRole('button', { name: 'Choose file' })).toBeOnTheScreen();
 });

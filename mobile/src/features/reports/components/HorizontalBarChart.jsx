@@ -8,7 +8,7 @@ import { Figure } from './Figure.jsx';
 const BAR_HEIGHT = 8;
 const BAR_PROPS = { height: BAR_HEIGHT, rx: BAR_HEIGHT / 2 };
 
-/** A row is `{ label, caption?, value, valueText, onPress }`. A bar of maxValue fills the width. */
+/** A row is `{ label, caption?, value, valueText, onPress }`. maxValue or more fills the bar. */
 export function HorizontalBarChart({ rows, maxValue, tone }) {
   const { colors, tones } = useTheme();
 
@@ -34,7 +34,11 @@ export function HorizontalBarChart({ rows, maxValue, tone }) {
       </View>
       <Svg width="100%" height={BAR_HEIGHT}>
         <Rect {...BAR_PROPS} width="100%" fill={colors.skeleton} />
-        <Rect {...BAR_PROPS} width={`${(value / maxValue) * 100}%`} fill={tones[tone].solid} />
+        <Rect
+          {...BAR_PROPS}
+          width={`${Math.min(value / maxValue, 1) * 100}%`}
+          fill={tones[tone].solid}
+        />
       </Svg>
     </Figure>
   ));

@@ -1,16 +1,15 @@
 import { useWindowDimensions, View } from 'react-native';
-import { useSelector } from 'react-redux';
 import { Avatar } from '../../../design-system/components/Avatar.jsx';
 import { Badge } from '../../../design-system/components/Badge.jsx';
 import { ThemedText } from '../../../design-system/components/ThemedText.jsx';
 import { useThemedStyles } from '../../../design-system/hooks/useThemedStyles.js';
 import { formatInteger } from '../../../formatting/text.js';
-import { getMemberName } from '../../organizations/memberNames.js';
-import { selectMembersByUserId } from '../../organizations/organizationSelectors.js';
 import { useDrillDown } from '../useDrillDown.js';
 import { Figure } from './Figure.jsx';
 
 const MIN_CELL_WIDTH = 72;
+/** With less room for the rank, avatar and name, the overdue badge wraps under them. */
+const MIN_IDENTITY_WIDTH = 150;
 
 /** The other props are those of createDrillDown. */
 function Cell({ label, memberName, ...subset }) {
@@ -35,35 +34,37 @@ function Cell({ label, memberName, ...subset }) {
   );
 }
 
-/** row is an item of rankMembers. */
+/** row is an item of selectMemberRanking. */
 export function MemberTableRow({ row, rank, showOverdue }) {
   const styles = useThemedStyles(createStyles);
   const createDrillDown = useDrillDown();
-  const { member, overdueFollowUps } = row;
-  const name = getMemberName(useSelector(selectMembersByUserId), member.userId);
+  const { fontScale } = useWindowDimensions();
+  const { member, name, overdueFollowUps } = row;
   const overdueText = `${formatInteger(overdueFollowUps.length)} overdue`;
 
   return (
     <View style={styles.row}>
-      <View style={styles.identity}>
-        <ThemedText
-          variant="captionBold"
-          color="textTertiary"
-          aria-label={`Rank ${rank}`}
-          style={styles.rank}
-        >
-          {rank}
-        </ThemedText>
-        <Avatar name={name} size={32} />
-        <View style={styles.names}>
-          <ThemedText variant="bodyBold" numberOfLines={1}>
-            {name}
+      <View style={styles.heading}>
+        <View style={[styles.identity, { flexBasis: MIN_IDENTITY_WIDTH * fontScale }]}>
+          <ThemedText
+            variant="captionBold"
+            color="textTertiary"
+            aria-label={`Rank ${rank}`}
+            style={styles.rank}
+          >
+            {rank}
           </ThemedText>
-          {(member.departed || !member.active) && (
-            <ThemedText variant="caption" color="textTertiary">
-              No longer active
+          <Avatar name={name} size={32} />
+          <View style={styles.names}>
+            <ThemedText variant="bodyBold" numberOfLines={1}>
+              {name}
             </ThemedText>
-          )}
+            {(member.departed || !member.active) && (
+              <ThemedText variant="caption" color="textTertiary">
+                No longer active
+              </ThemedText>
+            )}
+          </View>
         </View>
         {showOverdue && overdueFollowUps.length > 0 && (
           <Figure
@@ -100,7 +101,10 @@ const createStyles = ({ colors, radii, sizes, spacing }) => ({
     paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
   },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   identity: {
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
@@ -108,7 +112,7 @@ const createStyles = ({ colors, radii, sizes, spacing }) => ({
   },
   rank: { minWidth: spacing.md },
   names: { flex: 1 },
-  overdue: { minHeight: sizes.touchTarget, maxWidth: '50%', justifyContent: 'center' },
+  overdue: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   cells: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   cell: {
     flexGrow: 1,

@@ -10,9 +10,13 @@ import { ScalePressable } from '../../../design-system/components/ScalePressable
 import { ThemedText } from '../../../design-system/components/ThemedText.jsx';
 import { useTheme } from '../../../design-system/hooks/useTheme.js';
 import { sizes, spacing } from '../../../design-system/tokens/layout.js';
+import { maxFontScales } from '../../../design-system/tokens/typography.js';
 import { CURRENT_PERIOD_NAMES, formatPeriod } from '../periodText.js';
 
-/** onSelectDate receives a timestamp in the chosen period. */
+/**
+ * onSelectDate receives a timestamp in the chosen period. The text scale is limited, because the picker
+ * stays fixed above the report.
+ */
 export function PeriodPicker({ period, isInProgress, onSelectDate }) {
   const { colors } = useTheme();
   // Captured on opening, because Android's picker resets its selection when its value changes.
@@ -43,11 +47,21 @@ export function PeriodPicker({ period, isInProgress, onSelectDate }) {
       >
         <View style={styles.row}>
           <CalendarDays size={16} color={colors.textAccent} />
-          <ThemedText variant="subheading" align="center" style={styles.title}>
+          <ThemedText
+            variant="subheading"
+            align="center"
+            maxFontSizeMultiplier={maxFontScales.compact}
+            style={styles.title}
+          >
             {formatPeriod(period)}
           </ThemedText>
         </View>
-        <ThemedText variant="caption" color="textSecondary" align="center">
+        <ThemedText
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={maxFontScales.compact}
+        >
           {caption}
         </ThemedText>
       </ScalePressable>

@@ -27,7 +27,7 @@ function describeFraction(records, allRecords) {
   return `${formatInteger(records.length)} of ${formatInteger(allRecords.length)}`;
 }
 
-/** Prevents a line break inside `₹2.5 L` or `45 min`. */
+/** Prevents a line break inside `₹2.5 L` or `25 new`. */
 function joinNumbersToUnits(text) {
   return text.replace(/(\d) /g, '$1\u00A0');
 }
@@ -80,13 +80,15 @@ export function ReportMetricTile({ metricKey, report }) {
   const { icon, tone, getSubset, describeCounts } = TILES[metricKey];
   const { summary } = report;
   const comparison = compareMetric(metric, report, currency);
-  const comparisonText = joinNumbersToUnits(comparison.text);
+  const caption = describeCounts
+    ? `${describeCounts(summary)}\n${comparison.text}`
+    : comparison.text;
 
   return (
     <MetricTile
       label={metric.label}
       value={formatMetric(metric, summary, currency)}
-      caption={describeCounts ? `${describeCounts(summary)}\n${comparisonText}` : comparisonText}
+      caption={joinNumbersToUnits(caption)}
       captionTone={comparison.tone}
       icon={icon}
       tone={tone}

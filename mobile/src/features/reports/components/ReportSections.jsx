@@ -84,11 +84,7 @@ export function ReportSections({ report }) {
         caption="Converted leads as a share of new leads"
         {...emptyConversionProps}
       >
-        <HorizontalBarChart
-          rows={sourceRows}
-          maxValue={Math.max(100, ...sourceRows.map(row => row.value))}
-          tone="green"
-        />
+        <HorizontalBarChart rows={sourceRows} maxValue={100} tone="green" />
       </ChartCard>
       <ChartCard
         title="Lost reasons"

@@ -23,7 +23,7 @@ export function ShareReportButton({ report }) {
     },
     {
       label: 'Spreadsheet',
-      description: 'Figures, sources and lost reasons, for Excel',
+      description: 'The whole report, for Excel',
       icon: FileSpreadsheet,
       tone: 'blue',
       onPress: () => dispatchShare(shareReportSpreadsheet(report)),
