@@ -1,16 +1,33 @@
 import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useAndroidBack } from '../../design-system/hooks/useAndroidBack.js';
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /**
  * Back returns to the previous step. Back on the first step, or leaving the screen, asks before it
  * calls onDiscard. Both do nothing while isLocked. Pass discardSheetProps to DiscardChangesSheet.
+ * isEnteringStep is true while a tap can still be the second half of a double tap on Next.
  */
 export function useWizardSteps({ isLocked, onDiscard }) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const [stepIndex, setStepIndex] = useState(0);
+  const [isEnteringStep, setIsEnteringStep] = useState(false);
   const [discardRequest, setDiscardRequest] = useState(null);
+
+  useEffect(() => {
+    if (!isEnteringStep) {
+      return undefined;
+    }
+    const timer = setTimeout(() => setIsEnteringStep(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, [isEnteringStep]);
+
+  function goForward() {
+    setStepIndex(stepIndex + 1);
+    setIsEnteringStep(true);
+  }
 
   function goBack() {
     if (isLocked) {
@@ -40,8 +57,9 @@ export function useWizardSteps({ isLocked, onDiscard }) {
 
   return {
     stepIndex,
+    isEnteringStep,
     goBack,
-    goForward: () => setStepIndex(stepIndex + 1),
+    goForward,
     discardSheetProps: {
       visible: discardRequest !== null,
       onClose: () => setDiscardRequest(null),

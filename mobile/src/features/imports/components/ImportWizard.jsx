@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { selectIsDeviceOnline } from '../../../app/deviceSlice.js';
 import { logUnexpectedError } from '../../../app/logUnexpectedError.js';
@@ -9,6 +10,7 @@ import { FormContainer } from '../../../design-system/components/FormContainer.j
 import { ScreenContainer } from '../../../design-system/components/ScreenContainer.jsx';
 import { ScreenHeader } from '../../../design-system/components/ScreenHeader.jsx';
 import { usePendingAction } from '../../../design-system/hooks/usePendingAction.js';
+import { spacing } from '../../../design-system/tokens/layout.js';
 import { formatCount } from '../../../formatting/text.js';
 import { DiscardChangesSheet } from '../../../forms/DiscardChangesSheet.jsx';
 import { OfflineBanner } from '../../sync-status/components/OfflineBanner.jsx';
@@ -56,7 +58,7 @@ export function ImportWizard({ initialPreview, onStarted, onDiscard }) {
       setStartError(requestError);
     }
   });
-  const { stepIndex, goBack, goForward, discardSheetProps } = useWizardSteps({
+  const { stepIndex, isEnteringStep, goBack, goForward, discardSheetProps } = useWizardSteps({
     isLocked: isStarting,
     onDiscard,
   });
@@ -68,7 +70,7 @@ export function ImportWizard({ initialPreview, onStarted, onDiscard }) {
   }
 
   const footer = (
-    <>
+    <View style={[styles.footer, isEnteringStep && styles.inert]}>
       {!isOnline && <OfflineBanner consequence="Reconnect to continue with this file." />}
       {startError && stepName !== 'columns' && (
         <Banner tone="red" message={getLeadFileErrorMessage(startError)} />
@@ -99,7 +101,7 @@ export function ImportWizard({ initialPreview, onStarted, onDiscard }) {
           onPress={submitImport}
         />
       )}
-    </>
+    </View>
   );
 
   return (
@@ -139,3 +141,8 @@ export function ImportWizard({ initialPreview, onStarted, onDiscard }) {
     </ScreenContainer>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { gap: spacing.sm },
+  inert: { pointerEvents: 'none' },
+});

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { Badge } from '../../../design-system/components/Badge.jsx';
 import { Button } from '../../../design-system/components/Button.jsx';
 import { ChoiceSheet } from '../../../design-system/components/ChoiceSheet.jsx';
@@ -25,7 +24,7 @@ export function MappingGroup({ title, footer, entries, options, initialRowCount,
         label={entry.label}
         description={entry.description}
         aria-valuetext={option.label}
-        trailing={<Badge label={option.label} tone={tone} style={styles.badge} />}
+        badge={<Badge label={option.label} tone={tone} />}
         onPress={() => setEditedEntry(entry)}
       />
     );
@@ -54,7 +53,3 @@ export function MappingGroup({ title, footer, entries, options, initialRowCount,
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  badge: { maxWidth: '44%' },
-});

@@ -6,13 +6,12 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { Avatar } from '../../../design-system/components/Avatar.jsx';
 import { SettingsGroup } from '../../../design-system/components/SettingsGroup.jsx';
 import { SettingsRow } from '../../../design-system/components/SettingsRow.jsx';
 import { formatDate } from '../../../formatting/dates.js';
 import { formatCount, formatInteger } from '../../../formatting/text.js';
 import { useNow } from '../../../hooks/useNow.js';
-import { LeadStatusBadge } from '../../leads/components/LeadStatusBadge.jsx';
+import { LeadSummaryRow } from '../../leads/components/LeadSummaryRow.jsx';
 import { selectCurrency } from '../../organizations/organizationSelectors.js';
 import { countImportedSamePhoneRows } from '../importOptions.js';
 import { listPreviewNotices } from '../previewText.js';
@@ -31,14 +30,7 @@ function SampleLeadRow({ lead }) {
   ];
   const lines = [formatPhoneNumber(lead.phone), details.filter(Boolean).join(' · ')];
 
-  return (
-    <SettingsRow
-      label={lead.name}
-      description={lines.filter(Boolean).join('\n')}
-      leading={<Avatar name={lead.name} size={36} />}
-      trailing={<LeadStatusBadge status={lead.status} />}
-    />
-  );
+  return <LeadSummaryRow lead={lead} description={lines.filter(Boolean).join('\n')} />;
 }
 
 export function RowStep({ preview, decision, onChangeDecision }) {

@@ -17,6 +17,10 @@ const PREVIEW_ROUTE = `POST /imports/${IMPORT_ID}/preview`;
 const START_ROUTE = `POST /imports/${IMPORT_ID}/start`;
 const RESULT_ROUTE = `GET /imports/${IMPORT_ID}`;
 
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
 async function renderImportScreen({ preview, leadImports = [], userId } = {}) {
   const server = createTestServer();
   const bodiesByRoute = {
@@ -34,9 +38,11 @@ async function renderImportScreen({ preview, leadImports = [], userId } = {}) {
   return device;
 }
 
+/** Leaves more time between the presses than a double tap takes. */
 async function pressButtons(...names) {
   for (const name of names) {
     await pressButton(name);
+    await act(() => jest.advanceTimersByTimeAsync(500));
   }
 }
 
@@ -114,6 +120,16 @@ test.each([
   await pressButtons('Choose file', 'Next', 'Next', 'Import 1 lead');
 
   expect(findRequest(server, START_ROUTE).body.assigneeIds).toEqual(expectedIds);
+});
+
+test('does not start the import on the second tap of a double tap on Next', async () => {
+  const { server } = await renderImportScreen();
+  await pressButtons('Choose file', 'Next');
+
+  await pressButton('Next');
+  await pressButton('Import 1 lead');
+
+  expect(findRequest(server, START_ROUTE)).toBeUndefined();
 });
 
 test('offers an agent no assignee choice', async () => {

@@ -24,7 +24,7 @@ function useReviewAction() {
   return { label: 'Review', onPress: () => navigation.navigate(ROUTES.syncStatus) };
 }
 
-/** A rejection leads to Sync status, which has its reason; repeating it blindly would fail again. */
+/** A rejection leads to Sync status, which has its reason; an unchanged retry would fail again. */
 function FailureBanner({ entries, style }) {
   const dispatchWithToast = useDispatchWithToast();
   const reviewAction = useReviewAction();
@@ -72,7 +72,7 @@ function FirstSyncBanner() {
   );
 }
 
-/** Renders nothing while all is well. With recordId, a lead's id, it shows only that lead's failures. */
+/** Renders nothing when online and synced. With recordId, a lead's id, it shows only its failures. */
 export function SyncBanner({ recordId, style }) {
   const failedEntries = useSelector(state => selectFailedEntries(state, recordId));
   const recoveredCount = useSelector(state => selectRecoveredRecords(state).length);

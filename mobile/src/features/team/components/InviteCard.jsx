@@ -2,11 +2,13 @@ import Copy from 'lucide-react-native/icons/copy';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Share2 from 'lucide-react-native/icons/share-2';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectIsDeviceOnline } from '../../../app/deviceSlice.js';
 import { Button } from '../../../design-system/components/Button.jsx';
 import { Card } from '../../../design-system/components/Card.jsx';
+import { ConfirmationSheet } from '../../../design-system/components/ConfirmationSheet.jsx';
 import { IconButton } from '../../../design-system/components/IconButton.jsx';
 import { IconTile } from '../../../design-system/components/IconTile.jsx';
 import { ThemedText } from '../../../design-system/components/ThemedText.jsx';
@@ -18,7 +20,7 @@ import { useTextActions } from '../../../hooks/useTextActions.js';
 import { selectOrganization } from '../../organizations/organizationSelectors.js';
 import { createInviteCode } from '../teamThunks.js';
 
-function InviteCode({ organization, now, createAction }) {
+function InviteCode({ organization, now, replaceAction }) {
   const { name, inviteCode, inviteExpiresAt } = organization;
   const { copyText, shareText } = useTextActions();
   const styles = useThemedStyles(createStyles);
@@ -56,7 +58,7 @@ function InviteCode({ organization, now, createAction }) {
           onPress={() => shareText(invitation)}
           style={styles.button}
         />
-        <Button label="Replace code" variant="outlined" style={styles.button} {...createAction} />
+        <Button label="Replace code" variant="outlined" style={styles.button} {...replaceAction} />
       </View>
     </>
   );
@@ -69,11 +71,12 @@ export function InviteCard() {
   const organization = useSelector(selectOrganization);
   const isOnline = useSelector(selectIsDeviceOnline);
   const hasValidCode = Boolean(organization.inviteCode) && organization.inviteExpiresAt > now;
-  const successMessage = hasValidCode ? 'The previous code no longer works' : undefined;
-  const createAction = {
-    disabled: !isOnline,
-    onPress: () => dispatchWithToast(createInviteCode(), { successMessage }),
-  };
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  async function replaceCode() {
+    await dispatchWithToast(createInviteCode(), { successMessage: 'Code replaced' });
+    setIsConfirming(false);
+  }
 
   return (
     <Card style={styles.card}>
@@ -89,10 +92,27 @@ export function InviteCard() {
         </View>
       </View>
       {hasValidCode ? (
-        <InviteCode organization={organization} now={now} createAction={createAction} />
+        <InviteCode
+          organization={organization}
+          now={now}
+          replaceAction={{ disabled: !isOnline, onPress: () => setIsConfirming(true) }}
+        />
       ) : (
-        <Button label="Create invite code" icon={KeyRound} {...createAction} />
+        <Button
+          label="Create invite code"
+          icon={KeyRound}
+          disabled={!isOnline}
+          onPress={() => dispatchWithToast(createInviteCode())}
+        />
       )}
+      <ConfirmationSheet
+        visible={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title="Replace the invite code?"
+        message="Invitations that you have already shared stop working. Current members are not affected."
+        confirmLabel="Replace"
+        onConfirm={replaceCode}
+      />
     </Card>
   );
 }

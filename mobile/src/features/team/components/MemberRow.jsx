@@ -33,7 +33,7 @@ export function MemberRow({ member, onPress }) {
       leading={
         <Avatar name={displayName} size={40} tone={active && !departed ? undefined : 'slate'} />
       }
-      trailing={<Badge {...badgeProps} />}
+      badge={<Badge {...badgeProps} />}
       onPress={hasActions ? onPress : undefined}
     />
   );

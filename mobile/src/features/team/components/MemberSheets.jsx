@@ -56,7 +56,7 @@ export function MemberSheets({ member, openSheet, setOpenSheet }) {
   const [change, setChange] = useState(null);
   const closeSheet = () => setOpenSheet(null);
   const [savePlan] = useSaveBulkPlan(closeSheet);
-  const canTakeLeadsBack = member.active && !member.departed;
+  const isAssignable = member.active && !member.departed;
 
   async function applyChange() {
     const { values, successMessage } = change;
@@ -93,7 +93,7 @@ export function MemberSheets({ member, openSheet, setOpenSheet }) {
         visible={openSheet === 'reassignment'}
         onClose={closeSheet}
         leads={leads}
-        onSave={(plan, options) => savePlan(plan, { ...options, isUndoable: canTakeLeadsBack })}
+        onSave={(plan, options) => savePlan(plan, { ...options, isUndoable: isAssignable })}
       />
     </>
   );

@@ -1,6 +1,7 @@
 import {
   AGENT_ID,
   buildLead,
+  buildMembership,
   buildOrganization,
   buildTeam,
   MANAGER_ID,
@@ -9,7 +10,7 @@ import {
 import { act, screen } from '@testing-library/react-native';
 import { ROUTES } from '../../../navigation/routeNames.js';
 import { renderApp } from '../../../testing/renderApp.jsx';
-import { pressButton, pressControl } from '../../../testing/screenActions.js';
+import { fillField, pressButton, pressControl } from '../../../testing/screenActions.js';
 import { selectLeads } from '../../leads/leadSelectors.js';
 
 const route = { name: ROUTES.team };
@@ -34,6 +35,34 @@ test('offers a new invite code instead of an expired one', async () => {
 
   expect(screen.getByRole('button', { name: 'Create invite code' })).toBeOnTheScreen();
   expect(screen.queryByText('ABC234')).toBeNull();
+});
+
+test('replaces the invite code only after a confirmation', async () => {
+  const { server } = await renderWithInviteCode('2099-01-14T04:30:00.000Z');
+  const handleCreation = jest.fn(() => ({ body: {} }));
+  server.registerHandler('POST /invite-codes', handleCreation);
+
+  await pressButton('Replace code');
+  await pressButton('Replace');
+
+  expect(handleCreation).toHaveBeenCalledTimes(1);
+});
+
+test('finds a member of a large team by name', async () => {
+  const agents = Array.from('1234567', digit =>
+    buildMembership({
+      userId: `user-${digit}`,
+      role: 'agent',
+      displayName: `Agent ${digit}`,
+      email: `agent${digit}@example.com`,
+    }),
+  );
+  await renderApp({ route, records: { membership: [...buildTeam(), ...agents] } });
+
+  await fillField('Search members', 'MANOJ');
+
+  expect(screen.getByText('1 member')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Manoj Manager' })).toBeOnTheScreen();
 });
 
 test('disables member changes while offline', async () => {

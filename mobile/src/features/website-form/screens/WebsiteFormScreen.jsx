@@ -16,6 +16,16 @@ function EnquiryFormList({ isOnline }) {
     useCaptureTokens();
   const createAction = { icon: Plus, disabled: !isOnline, onPress: createToken };
 
+  if (!captureTokens && !isOnline) {
+    return (
+      <EmptyState
+        icon={Globe}
+        tone="slate"
+        title="Forms need a connection"
+        message="Their links appear here as soon as you are back online."
+      />
+    );
+  }
   if (!captureTokens) {
     return <ServerDataFallback title="Couldn't load your forms" error={error} onRetry={reload} />;
   }

@@ -2,8 +2,8 @@ import { AGENT_ID, buildTeam, MANAGER_ID } from '@leadlark/domain/testing/record
 import { act, screen } from '@testing-library/react-native';
 import { buildErrorResponse } from '../../../../../dev/fakes/inMemoryServer.js';
 import { ROUTES } from '../../../navigation/routeNames.js';
-import { createTestServer } from '../../../testing/createTestDevice.js';
-import { renderApp } from '../../../testing/renderApp.jsx';
+import { createTestDevice, createTestServer } from '../../../testing/createTestDevice.js';
+import { renderApp, renderDevice } from '../../../testing/renderApp.jsx';
 import { pressButton, pressControl } from '../../../testing/screenActions.js';
 
 const CAPTURE_TOKEN = {
@@ -30,6 +30,15 @@ test('shares the link after the connection is lost', async () => {
   await pressButton('Share link');
 
   expect(controls.getSharedTexts()).toEqual(['https://leadlark.test/capture/abc']);
+});
+
+test('explains why it lists no forms when it opens offline', async () => {
+  const device = await createTestDevice();
+  device.controls.setAirplaneMode(true);
+
+  await renderDevice(device, { name: ROUTES.websiteForm });
+
+  expect(screen.getByText('Forms need a connection')).toBeOnTheScreen();
 });
 
 test('opens the enquiry page', async () => {
