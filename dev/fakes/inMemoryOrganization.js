@@ -1,11 +1,10 @@
-import { SYNCED_ENTITIES } from '@leadlark/domain/constants';
+import { LEAD_CHILD_ENTITIES, SYNCED_ENTITIES } from '@leadlark/domain/constants';
 import { canManageOrganization, canViewLead } from '@leadlark/domain/permissions';
 import { processOutboxItem } from '@leadlark/domain/sync/processOutboxItem';
 import { createWorkingSet } from '@leadlark/domain/sync/workingSet';
 import { v4 as createUuid } from 'uuid';
 
 const STORED_ENTITIES = [...SYNCED_ENTITIES, 'leadRemoval'];
-const LEAD_CHILD_ENTITIES = ['followUp', 'message', 'activity'];
 
 /** The records of one organization, with the two sync operations. */
 export function createInMemoryOrganization(orgId) {

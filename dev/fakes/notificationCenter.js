@@ -1,4 +1,4 @@
-export const MAX_TRIGGER_COUNT = 50;
+const MAX_TRIGGER_COUNT = 50;
 
 const CHANNELS = ['reminders', 'assignments', 'summary'];
 

@@ -29,6 +29,7 @@ export const RECORD_ENTITIES = [
 ];
 /** Append-only entities that a device loads on demand. */
 export const HISTORY_ENTITIES = ['message', 'activity'];
+export const LEAD_CHILD_ENTITIES = ['followUp', ...HISTORY_ENTITIES];
 export const SYNCED_ENTITIES = [...RECORD_ENTITIES, ...HISTORY_ENTITIES];
 
 export const DEFAULT_COUNTRY = 'IN';

@@ -4,6 +4,8 @@ import { SEND_RESET_EMAIL_TASK, sendPasswordResetEmail } from '../services/passw
 
 export const DELETE_EXPIRED_TOKENS_TASK = 'delete_expired_tokens';
 
+export const ACCOUNT_CRON_ITEMS = [{ task: DELETE_EXPIRED_TOKENS_TASK, match: '40 21 * * *' }];
+
 async function deleteExpiredTokens({ pool }) {
   await deleteExpiredResetTokens(pool);
   await deleteExpiredSessions(pool);

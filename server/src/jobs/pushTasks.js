@@ -1,7 +1,7 @@
 import { SEND_ALERT_EMAIL_TASK, sendAlertEmail } from '../services/alertEmailService.js';
 import { sendDueSummaries } from '../services/dailySummaryService.js';
 
-export const SEND_DUE_SUMMARIES_TASK = 'send_due_summaries';
+const SEND_DUE_SUMMARIES_TASK = 'send_due_summaries';
 
 // The next minute's job continues interrupted work, which makes retries unnecessary.
 export const PUSH_CRON_ITEMS = [

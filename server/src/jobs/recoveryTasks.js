@@ -1,6 +1,6 @@
 import { unlockAbandonedJobs } from '../repositories/jobRepository.js';
 
-export const UNLOCK_ABANDONED_JOBS_TASK = 'unlock_abandoned_jobs';
+const UNLOCK_ABANDONED_JOBS_TASK = 'unlock_abandoned_jobs';
 
 // Longer than the SMTP timeouts allow an email job to take. The other tasks can safely run twice.
 const JOB_LOCK_TIMEOUT_MINUTES = 3;

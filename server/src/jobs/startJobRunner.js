@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import { Logger, parseCronItems, run } from 'graphile-worker';
-import { createAccountTasks, DELETE_EXPIRED_TOKENS_TASK } from './accountTasks.js';
+import { ACCOUNT_CRON_ITEMS, createAccountTasks } from './accountTasks.js';
 import { createImportTasks, IMPORT_CRON_ITEMS } from './importTasks.js';
 import { createPushTasks, PUSH_CRON_ITEMS } from './pushTasks.js';
 import { createRecoveryTasks, RECOVERY_CRON_ITEMS } from './recoveryTasks.js';
@@ -11,7 +11,7 @@ const RESTART_DELAY_MS = 2000;
 
 // graphile-worker evaluates the patterns in UTC.
 const CRON_ITEMS = [
-  { task: DELETE_EXPIRED_TOKENS_TASK, match: '40 21 * * *' },
+  ...ACCOUNT_CRON_ITEMS,
   ...IMPORT_CRON_ITEMS,
   ...PUSH_CRON_ITEMS,
   ...RECOVERY_CRON_ITEMS,

@@ -1,8 +1,8 @@
 import { pruneExpiredRows } from '../services/pruningService.js';
 import { eraseExpiredLeads } from '../services/trashService.js';
 
-export const ERASE_EXPIRED_LEADS_TASK = 'erase_expired_leads';
-export const PRUNE_EXPIRED_ROWS_TASK = 'prune_expired_rows';
+const ERASE_EXPIRED_LEADS_TASK = 'erase_expired_leads';
+const PRUNE_EXPIRED_ROWS_TASK = 'prune_expired_rows';
 
 export const SYNC_CRON_ITEMS = [
   { task: ERASE_EXPIRED_LEADS_TASK, match: '10 * * * *' },

@@ -128,7 +128,7 @@ export async function runImportStep(dependencies, { orgId, importId }) {
   });
 }
 
-/** graphile-worker keeps the job of a killed process locked for four hours, so this replaces it. */
+/** Replaces the job of a killed process before its lock is released, because a user is waiting. */
 export function resumeStalledImports({ pool }) {
   return withTransaction(pool, async client => {
     for (const stalledImport of await claimStalledImports(client, MAX_RESUME_COUNT)) {

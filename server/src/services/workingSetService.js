@@ -1,4 +1,4 @@
-import { HISTORY_ENTITIES } from '@leadlark/domain/constants';
+import { HISTORY_ENTITIES, LEAD_CHILD_ENTITIES } from '@leadlark/domain/constants';
 import { UUID_PATTERN } from '@leadlark/domain/schemas/fields';
 import { createWorkingSet } from '@leadlark/domain/sync/workingSet';
 import {
@@ -10,7 +10,6 @@ import {
 import { restampLeadChildren, upsertRecords } from '../repositories/recordWriteRepository.js';
 import { sendAlerts } from './alertService.js';
 
-const LEAD_CHILD_ENTITIES = ['followUp', ...HISTORY_ENTITIES];
 const ENTITIES_LOADED_BY_ID = [...LEAD_CHILD_ENTITIES, 'template', 'savedView'];
 
 /** Returns the distinct UUIDs among untrusted values. */

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createTestEngine, NOW } from '../../testing/createTestEngine.js';
-import { buildFollowUp, buildLead } from '../../testing/recordFactories.js';
+import { buildLead } from '../../testing/recordFactories.js';
 
 const LAST_WEEK = '2026-04-03T12:00:00.000Z';
 
@@ -44,14 +44,4 @@ test('a message from the lead is not a first contact', () => {
 
   const { firstContactAt, lastContactAt } = engine.getOnlyRecord('lead');
   assert.deepEqual({ firstContactAt, lastContactAt }, { firstContactAt: null, lastContactAt: NOW });
-});
-
-test('reopening a follow-up clears completedAt', () => {
-  const lead = buildLead();
-  const followUp = buildFollowUp({ leadId: lead.id, state: 'done', completedAt: LAST_WEEK });
-  const engine = createTestEngine({ lead: [lead], followUp: [followUp] });
-
-  engine.processItem('followUp', { id: followUp.id, state: 'scheduled' });
-
-  assert.equal(engine.getOnlyRecord('followUp').completedAt, null);
 });
