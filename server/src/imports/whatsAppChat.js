@@ -11,6 +11,10 @@ const MAX_CHAT_BYTES = 10 * 1024 * 1024;
 
 const LINE_DATE_PATTERN =
   /(?<=^[\u200E\u200F]*\[?)\d{1,4}[-/.] ?\d{1,2}[-/.] ?\d{1,4}(?=[,.]?\s\D{0,6}\d{1,2}[:.]\d\d)/gm;
+const LINE_TIME_PATTERN =
+  /^[\u200E\u200F]*\[?\d{1,4}[-/.] ?\d{1,2}[-/.] ?\d{1,4}[,.]?\s(?<prefix>[^\d\n]{0,12})(?<hour>\d{1,2})[:.]\d\d/gm;
+// Unlike "à" or "um", a word in another script or one of these can mean morning or afternoon.
+const DAY_PERIOD_PATTERN = /(?!\p{Script=Latin})\p{L}|[ap]\.? ?m|ÖÖ|ÖS|vorm|nachm/iu;
 const BODY_PART_PATTERN = new RegExp(`.{1,${MAX_TEXT_LENGTH}}`, 'gsu');
 const EDITED_SUFFIX_PATTERN = /<This message was edited>$/;
 const ANDROID_PLACEHOLDER_PATTERN =
@@ -30,6 +34,18 @@ async function extractChatFile(buffer) {
   }
   assertUncompressedSize([entry], MAX_CHAT_BYTES);
   return entry.readContent();
+}
+
+/** whatsapp-chat-parser ignores a day period before the time, so 下午9:00 would become 09:00. */
+function assertReadableTimes(text) {
+  const times = Array.from(text.matchAll(LINE_TIME_PATTERN), match => match.groups);
+  const is24HourClock = times.some(({ hour }) => Number(hour) > 12);
+  if (!is24HourClock && times.length > 0 && DAY_PERIOD_PATTERN.test(times[0].prefix)) {
+    throw new ImportFileError(
+      'chat_time_format_unsupported',
+      'times use a 12-hour clock with the day period before the hour',
+    );
+  }
 }
 
 function parseEntries(text, dateOrder) {
@@ -107,6 +123,7 @@ function separateEqualTimes(messages) {
  */
 export async function readWhatsAppChat(buffer, { timeZone, country, dateOrder: chosenOrder }) {
   const text = decodeTextFile(isZipArchive(buffer) ? await extractChatFile(buffer) : buffer);
+  assertReadableTimes(text);
   const detectedOrder = detectChatDateOrder(text);
   const dateOrder = detectedOrder ?? chosenOrder ?? getCountryDateOrder(country);
 

@@ -148,3 +148,15 @@ for (const [description, file, code] of REJECTED_FILES) {
     await assert.rejects(readWhatsAppChat(file, SETTINGS), { code });
   });
 }
+
+test('refuses a 12-hour clock whose day period precedes the time', async () => {
+  await assert.rejects(readChatLines(['2026/4/13 下午9:00 - Asha Verma: 你好']), {
+    code: 'chat_time_format_unsupported',
+  });
+});
+
+test('reads a 24-hour time that follows a preposition', async () => {
+  const chat = await readChatLines(['13/04/2026 à 09:00 - Asha Verma: Bonjour']);
+
+  assert.equal(chat.messages[0].at, '2026-04-13T03:30:00.000Z');
+});

@@ -58,6 +58,8 @@ const CHAT_MESSAGES = {
   file_too_complex: LONG_CHAT_MESSAGE,
   chat_has_no_messages: NOT_A_CHAT_MESSAGE,
   chat_has_too_many_messages: LONG_CHAT_MESSAGE,
+  chat_time_format_unsupported:
+    "This chat's times can't be read. Switch the phone to 24-hour time and export it again.",
   chat_has_future_messages:
     "Some messages would be dated in the future. Check the date order and your phone's time zone.",
   sender_not_found: 'That sender is not in this chat. Choose your name again.',

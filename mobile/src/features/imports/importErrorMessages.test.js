@@ -38,6 +38,7 @@ test.each([
   ...UPLOAD_ERROR_CODES,
   'chat_has_future_messages',
   'chat_has_no_messages',
+  'chat_time_format_unsupported',
   'chat_has_too_many_messages',
   'lead_not_found',
   'lead_sender_required',
