@@ -21,10 +21,16 @@ function readPositiveInteger(name) {
 const firstSeed = readPositiveInteger('seed');
 const seedCount = readPositiveInteger('count');
 const failedSeeds = [];
+let passedCount = 0;
 
 const environment = await startEnvironment();
+// Ending after the current seed lets the temporary database be dropped.
+let isInterrupted = false;
+process.on('SIGINT', () => {
+  isInterrupted = true;
+});
 try {
-  for (let seed = firstSeed; seed < firstSeed + seedCount; seed += 1) {
+  for (let seed = firstSeed; seed < firstSeed + seedCount && !isInterrupted; seed += 1) {
     const { violations, trace, writeCount } = await runSeed(environment, seed);
     if (options.trace) {
       console.info(trace.join('\n'));
@@ -33,13 +39,15 @@ try {
     violations.forEach(({ kind, message }) => console.info(`  ${kind}: ${message}`));
     if (violations.length > 0) {
       failedSeeds.push(seed);
+    } else {
+      passedCount += 1;
     }
   }
 } finally {
   await environment.close();
 }
 
-console.info(`${seedCount - failedSeeds.length} of ${seedCount} seeds passed`);
+console.info(`${passedCount} of ${seedCount} seeds passed`);
 if (failedSeeds.length > 0) {
   console.info(`Failed seeds: ${failedSeeds.join(', ')}`);
   process.exitCode = 1;

@@ -2,6 +2,10 @@ import { waitUntil } from '../../server/tests/support/waitUntil.js';
 
 const SELECT_EMAIL_JOBS = `SELECT * FROM graphile_worker.jobs WHERE task_identifier LIKE 'send_%_email'`;
 
+export function listEmailJobs({ database }) {
+  return database.runQuery(SELECT_EMAIL_JOBS);
+}
+
 export function requestResetEmail(server, { email }) {
   return server.api.sendRequest(null, 'POST /auth/reset', { body: { email } });
 }
@@ -14,17 +18,15 @@ export async function makeEmailJobsDue({ database }) {
   );
 }
 
-export function waitForFailedEmailJob({ database }) {
-  return waitUntil(async () =>
-    (await database.runQuery(SELECT_EMAIL_JOBS)).some(job => job.last_error !== null),
-  );
+export function waitForFailedEmailJob(cluster) {
+  return waitUntil(async () => (await listEmailJobs(cluster)).some(job => job.last_error !== null));
 }
 
 /** Resolves when no email job is left, so that no further email can arrive. */
 export function finishEmailJobs(cluster) {
   return waitUntil(async () => {
     await makeEmailJobsDue(cluster);
-    return (await cluster.database.runQuery(SELECT_EMAIL_JOBS)).length === 0;
+    return (await listEmailJobs(cluster)).length === 0;
   });
 }
 
@@ -34,5 +36,11 @@ export async function ageJobLocks({ database }, { minutes }) {
     'UPDATE graphile_worker._private_jobs SET locked_at = locked_at - make_interval(mins => $1)',
     [minutes],
   );
-  await database.runQuery("SELECT graphile_worker.add_job('unlock_abandoned_jobs')");
+  const [{ id }] = await database.runQuery(
+    "SELECT id FROM graphile_worker.add_job('unlock_abandoned_jobs')",
+  );
+  await waitUntil(async () => {
+    const jobs = await database.runQuery('SELECT FROM graphile_worker.jobs WHERE id = $1', [id]);
+    return jobs.length === 0;
+  });
 }

@@ -1,7 +1,7 @@
 import { AxiosError } from 'axios';
 import { sendHttpRequest } from '../devices/httpTransport.js';
 
-const PAGE_SIZES = [1, 3, 10, 40];
+const PAGE_SIZES = [1, 5, 20, 2000];
 
 function createNetworkError(config) {
   return new AxiosError('Network Error', AxiosError.ERR_NETWORK, config, {});
@@ -42,7 +42,7 @@ export function createNetwork({ apiUrl, random }) {
   }
 
   const weightedHandlers = [
-    [20, deliverRequest],
+    [30, deliverRequest],
     [1, loseRequest],
     [2, loseResponse],
     [1, repeatRequest],

@@ -16,28 +16,30 @@ import {
   saveRandomEdit,
 } from './userActions.js';
 
-const INITIAL_LEAD_COUNT = 4;
+const INITIAL_LEAD_COUNT = 6;
 const RANDOM_STEP_COUNT = 80;
+const RESPONSE_COUNTS = [0, 1, 2, 10, 10];
 const USER_ACTIONS = [saveNewLead, saveRandomEdit, resolveUnsyncedChanges];
 
 const WEIGHTED_STEPS = [
   [50, saveRandomEdit],
   [6, resolveUnsyncedChanges],
-  [8, receiveSocketEvent],
+  [12, receiveSocketEvent],
   [6, fireTimers],
-  [4, enterAirplaneMode],
+  [3, enterAirplaneMode],
   [1, fillStorage],
   [14, clearDeviceFaults],
   [1, restartApp],
   [7, scheduleCrash],
-  [2, changeRole],
 ];
 
-/** Returns the steps of one seed. Half of the seeds include a database restore. */
+/**
+ * Returns the steps of one seed. Half of the seeds have role changes and, independently, half have a
+ * database restore. Both cause a full pull, which would hide faults of the incremental pull.
+ */
 export function planSteps(random) {
-  const steps = Array.from({ length: RANDOM_STEP_COUNT }, () =>
-    random.pickWeighted(WEIGHTED_STEPS),
-  );
+  const weightedSteps = [...WEIGHTED_STEPS, [random.pickOne([0, 4]), changeRole]];
+  const steps = Array.from({ length: RANDOM_STEP_COUNT }, () => random.pickWeighted(weightedSteps));
   if (random.generateBoolean(0.5)) {
     const restoreIndex = random.generateInteger(RANDOM_STEP_COUNT / 4, RANDOM_STEP_COUNT);
     steps.splice(restoreIndex, 0, restoreDatabase);
@@ -56,6 +58,6 @@ export async function runStep(simulation, step) {
   if (getSession(device).activeOrgId !== null || !USER_ACTIONS.includes(step)) {
     await step(simulation, device);
   }
-  await device.deliverResponses(random.generateInteger(0, 6));
+  await device.deliverResponses(random.pickOne(RESPONSE_COUNTS));
   await network.deliverDelayedRequests();
 }

@@ -125,4 +125,4 @@ export const AGENT_EDITS = [
   [3, restoreLead],
 ];
 
-export const MANAGER_EDITS = [...AGENT_EDITS, [7, assignLeads], [2, mergeLeads]];
+export const MANAGER_EDITS = [...AGENT_EDITS, [14, assignLeads], [3, mergeLeads]];

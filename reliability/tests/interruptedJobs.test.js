@@ -4,6 +4,7 @@ import { waitUntil } from '../../server/tests/support/waitUntil.js';
 import {
   ageJobLocks,
   finishEmailJobs,
+  listEmailJobs,
   makeEmailJobsDue,
   requestResetEmail,
 } from '../servers/jobs.js';
@@ -58,6 +59,15 @@ test('sends the alert email of a killed process after three minutes', async () =
 
   await finishEmailJobs(cluster);
   assert.deepEqual(cluster.mailServer.listRecipients(), [cluster.agent.email]);
+});
+
+test('does not repeat a job that has been running for two minutes', async () => {
+  await startBlockedJob(enqueueResetEmail);
+
+  await ageJobLocks(cluster, { minutes: 2 });
+
+  const [job] = await listEmailJobs(cluster);
+  assert.deepEqual([job.attempts, job.locked_by !== null], [1, true]);
 });
 
 test('keeps running, and repeats a job that failed while the database was down', async () => {
