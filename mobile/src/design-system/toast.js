@@ -11,3 +11,7 @@ export function showToast({ message, type = 'success', action }) {
   Toast.show({ type, text1: message, props, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);
 }
+
+export function hideToast() {
+  Toast.hide();
+}

@@ -4,7 +4,7 @@ import { getErrorMessage } from '../api/errorMessages.js';
 import { logUnexpectedError } from '../app/logUnexpectedError.js';
 import { useIsLargeText } from '../design-system/hooks/useIsLargeText.js';
 import { usePendingAction } from '../design-system/hooks/usePendingAction.js';
-import { showToast } from '../design-system/toast.js';
+import { hideToast, showToast } from '../design-system/toast.js';
 
 /**
  * Returns react-hook-form's `form` and `control`, with `submit` and `isSubmitting`. submit validates
@@ -22,14 +22,16 @@ export function useValidatedForm({ schema, onSubmit, fieldErrorsByCode = {}, ...
     } catch (error) {
       logUnexpectedError(error);
       const { field = 'root', message } = fieldErrorsByCode[error.code] ?? {};
+      // An earlier toast would cover the banner.
+      hideToast();
       form.setError(field, { message: message ?? getErrorMessage(error) });
     }
   }
 
-  /** With large text, the field that shows the error is usually off the screen. */
+  /** A text field scrolls into view by taking focus. With large text, others stay off the screen. */
   function reportFirstError(errors) {
-    const { message } = Object.values(errors)[0];
-    if (isLargeText && message) {
+    const { message, ref } = Object.values(errors)[0];
+    if (isLargeText && message && !ref?.focus) {
       showToast({ type: 'error', message });
     }
   }

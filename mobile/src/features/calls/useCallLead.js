@@ -8,7 +8,7 @@ import { showToast } from '../../design-system/toast.js';
 import { startContact } from '../messages/pendingContacts.js';
 
 const ERROR_MESSAGES = {
-  storage_write_failed: "This call can't be logged until you free up storage space.",
+  storage_write_failed: "Storage is full, so this call can't be logged.",
 };
 
 /**

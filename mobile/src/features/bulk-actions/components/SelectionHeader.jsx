@@ -1,10 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import { Button } from '../../../design-system/components/Button.jsx';
 import { ScreenHeader } from '../../../design-system/components/ScreenHeader.jsx';
+import { useIsLargeText } from '../../../design-system/hooks/useIsLargeText.js';
 import { formatCount, formatInteger } from '../../../formatting/text.js';
 
 export function SelectionHeader({ selection, resultCount }) {
   const { selectedLeads, areAllSelected, selectAll, selectNone, endSelection } = selection;
+  const isLargeText = useIsLargeText();
+  const toggleLabel = areAllSelected ? 'Select none' : 'Select all';
+  const shortToggleLabel = areAllSelected ? 'None' : 'All';
 
   return (
     <ScreenHeader
@@ -15,7 +19,8 @@ export function SelectionHeader({ selection, resultCount }) {
       onBack={endSelection}
       actions={
         <Button
-          label={areAllSelected ? 'Select none' : 'Select all'}
+          label={isLargeText ? shortToggleLabel : toggleLabel}
+          aria-label={toggleLabel}
           variant="tinted"
           size="small"
           onPress={areAllSelected ? selectNone : selectAll}

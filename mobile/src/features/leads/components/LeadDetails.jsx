@@ -9,6 +9,7 @@ import { showToast } from '../../../design-system/toast.js';
 import { resolveToneName } from '../../../design-system/tokens/tones.js';
 import { formatRelativeDateTime } from '../../../formatting/dates.js';
 import { useNow } from '../../../hooks/useNow.js';
+import { useTextActions } from '../../../hooks/useTextActions.js';
 import { selectRecords } from '../../../sync/recordSelectors.js';
 import { selectIsSolo } from '../../organizations/organizationSelectors.js';
 import { getLeadCategory, getLeadTags } from '../leadSelectors.js';
@@ -51,12 +52,9 @@ export function LeadDetails({ lead }) {
 }
 
 function EmailRow({ email }) {
-  const { clipboard, linking } = useRuntime().services;
-
-  async function copyAddress() {
-    await clipboard.setText(email);
-    showToast({ message: 'Address copied' });
-  }
+  const { linking } = useRuntime().services;
+  const { copyText } = useTextActions();
+  const copyAddress = () => copyText(email, 'Address copied');
 
   async function openMailApp() {
     try {

@@ -3,18 +3,23 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { BottomSheet } from '../../../design-system/components/BottomSheet.jsx';
-import { Button } from '../../../design-system/components/Button.jsx';
 import { Card } from '../../../design-system/components/Card.jsx';
-import { FormTextField } from '../../../design-system/components/FormFields.jsx';
 import { SectionHeader } from '../../../design-system/components/SectionHeader.jsx';
 import { ThemedText } from '../../../design-system/components/ThemedText.jsx';
 import { spacing } from '../../../design-system/tokens/layout.js';
-import { SubmitErrorBanner } from '../../../forms/SubmitErrorBanner.jsx';
-import { useFormDraft } from '../../../forms/useFormDraft.js';
-import { useValidatedForm } from '../../../forms/useValidatedForm.js';
+import { SingleFieldForm } from '../../../forms/SingleFieldForm.jsx';
 import { saveLead } from '../leadThunks.js';
 
 const notesSchema = leadSchema.pick(['notes']);
+
+const NOTES_FIELD_PROPS = {
+  name: 'notes',
+  label: 'Notes',
+  placeholder: 'What do they need?',
+  multiline: true,
+  returnKeyType: 'default',
+  autoFocus: true,
+};
 
 export function LeadNotes({ lead }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -46,32 +51,21 @@ function NotesForm({ lead, onSaved }) {
   const dispatch = useDispatch();
   // A colleague's notes that sync while the form is open are then kept in the timeline.
   const [originalLead] = useState(lead);
-  const { form, control, submit } = useValidatedForm({
-    schema: notesSchema,
-    defaultValues: { notes: originalLead.notes },
-    onSubmit: saveNotes,
-  });
-  const { markSaved } = useFormDraft(form, `notes/${lead.id}`);
 
   async function saveNotes(values) {
     await dispatch(saveLead(lead.id, values, originalLead));
-    markSaved();
     onSaved();
   }
 
   return (
-    <>
-      <FormTextField
-        control={control}
-        name="notes"
-        label="Notes"
-        placeholder="What do they need?"
-        multiline
-        autoFocus
-      />
-      <SubmitErrorBanner control={control} />
-      <Button label="Save notes" size="large" onPress={submit} />
-    </>
+    <SingleFieldForm
+      schema={notesSchema}
+      fieldProps={NOTES_FIELD_PROPS}
+      defaultValue={originalLead.notes}
+      draftKey={`notes/${lead.id}`}
+      submitLabel="Save notes"
+      onSubmit={saveNotes}
+    />
   );
 }
 

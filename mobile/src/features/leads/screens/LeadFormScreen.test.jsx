@@ -89,6 +89,17 @@ describe('a new lead', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Meera Rao');
   });
 
+  test('hides a toast that would cover the error of a failed save', async () => {
+    const device = await renderFilledForm();
+    await pressButton('Paste a lead');
+    await screen.findByRole('status');
+    device.controls.setStorageFull(true);
+
+    await pressButton('Save');
+
+    expect(screen.queryByRole('status')).toBeNull();
+  });
+
   test('keeps its draft across a restart', async () => {
     const device = await renderFilledForm();
 

@@ -14,9 +14,8 @@ import {
 } from '../../../design-system/components/FormFields.jsx';
 import { IconButton } from '../../../design-system/components/IconButton.jsx';
 import { SubmitErrorBanner } from '../../../forms/SubmitErrorBanner.jsx';
-import { useFormDraft } from '../../../forms/useFormDraft.js';
 import { usePaste } from '../../../forms/usePaste.js';
-import { useValidatedForm } from '../../../forms/useValidatedForm.js';
+import { useSheetForm } from '../../../forms/useSheetForm.js';
 import { pastTimeField } from '../contactLogging.js';
 import { logReply } from '../messageThunks.js';
 
@@ -42,12 +41,12 @@ export function ReplySheet({ lead, visible, onClose }) {
 function ReplyForm({ leadId, onSaved }) {
   const dispatch = useDispatch();
   const [messageId] = useState(() => createUuid());
-  const { form, control, submit } = useValidatedForm({
+  const { form, control, submit } = useSheetForm({
+    draftKey: `reply/${leadId}`,
     schema: replySchema,
     defaultValues: { body: '', channel: 'whatsapp', at: new Date().toISOString() },
     onSubmit: saveReply,
   });
-  const { markSaved } = useFormDraft(form, `reply/${leadId}`);
   const pasteReply = usePaste(text => {
     const body = `${form.getValues('body')}\n${text}`.trim();
     form.setValue('body', body, { shouldDirty: true, shouldValidate: true });
@@ -55,7 +54,6 @@ function ReplyForm({ leadId, onSaved }) {
 
   async function saveReply(values) {
     await dispatch(logReply(messageId, { leadId, ...values }));
-    markSaved();
     onSaved();
   }
 

@@ -7,18 +7,17 @@ import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { useRuntime } from '../../../app/RuntimeContext.js';
 import { Button } from '../../../design-system/components/Button.jsx';
 import { FormContainer } from '../../../design-system/components/FormContainer.jsx';
 import { FormTextField } from '../../../design-system/components/FormFields.jsx';
 import { IconButton } from '../../../design-system/components/IconButton.jsx';
 import { ScreenContainer } from '../../../design-system/components/ScreenContainer.jsx';
 import { ScreenHeader } from '../../../design-system/components/ScreenHeader.jsx';
-import { showToast } from '../../../design-system/toast.js';
 import { DiscardChangesSheet } from '../../../forms/DiscardChangesSheet.jsx';
 import { SubmitErrorBanner } from '../../../forms/SubmitErrorBanner.jsx';
 import { useUnsavedForm } from '../../../forms/useUnsavedForm.js';
 import { useValidatedForm } from '../../../forms/useValidatedForm.js';
+import { useTextActions } from '../../../hooks/useTextActions.js';
 import { selectCurrentMember } from '../../../sync/recordSelectors.js';
 import { UnavailableLead } from '../../leads/components/UnavailableLead.jsx';
 import { selectAvailableLead } from '../../leads/leadSelectors.js';
@@ -42,7 +41,7 @@ export function ComposeMessageScreen({ navigation, route }) {
 
 function MessageComposer({ lead, params, navigation }) {
   const dispatch = useDispatch();
-  const { clipboard } = useRuntime().services;
+  const { copyText } = useTextActions();
   const userName = useSelector(state => selectCurrentMember(state).displayName);
   const organizationName = useSelector(state => selectOrganization(state).name);
   const [failedChannel, setFailedChannel] = useState(null);
@@ -88,9 +87,8 @@ function MessageComposer({ lead, params, navigation }) {
     submit();
   }
 
-  async function copyMessage() {
-    await clipboard.setText(fillPlaceholders(body));
-    showToast({ message: 'Message copied' });
+  function copyMessage() {
+    return copyText(fillPlaceholders(body), 'Message copied');
   }
 
   const footer = (

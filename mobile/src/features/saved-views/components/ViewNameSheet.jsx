@@ -3,25 +3,21 @@ import { useDispatch, useSelector } from 'react-redux';
 import { BottomSheet } from '../../../design-system/components/BottomSheet.jsx';
 import { showToast } from '../../../design-system/toast.js';
 import { SingleFieldForm } from '../../../forms/SingleFieldForm.jsx';
+import { buildUniqueNameSchema } from '../../../forms/uniqueNameSchema.js';
 import { selectSavedViews } from '../../organizations/organizationSelectors.js';
 import { selectBuiltInViews } from '../savedViewSelectors.js';
 import { renameSavedView, saveCurrentView } from '../savedViewThunks.js';
-
-function buildNameSchema(otherViews) {
-  const name = savedViewSchema.fields.name.test(
-    'isUnique',
-    'There is already a view with this name.',
-    value => otherViews.every(view => view.name.toLowerCase() !== value.toLowerCase()),
-  );
-  return savedViewSchema.pick(['name']).shape({ name });
-}
 
 /** Renames view or, without it, saves the list's filter and sort as a new view. */
 export function ViewNameSheet({ view, visible, onClose }) {
   const dispatch = useDispatch();
   const builtInViews = useSelector(selectBuiltInViews);
   const savedViews = useSelector(selectSavedViews);
-  const otherViews = [...builtInViews, ...savedViews].filter(({ id }) => id !== view?.id);
+  const schema = buildUniqueNameSchema(
+    savedViewSchema.pick(['name']),
+    [...builtInViews, ...savedViews],
+    view,
+  );
 
   async function saveName({ name }) {
     await dispatch(view ? renameSavedView(view.id, name) : saveCurrentView({ name }));
@@ -37,7 +33,8 @@ export function ViewNameSheet({ view, visible, onClose }) {
       subtitle="Only you see it, on all your devices."
     >
       <SingleFieldForm
-        schema={buildNameSchema(otherViews)}
+        schema={schema}
+        draftKey={`savedView/${view?.id ?? 'new'}`}
         fieldProps={{
           name: 'name',
           label: 'View name',
