@@ -6,14 +6,14 @@ import { ThemedText } from './ThemedText.jsx';
 const MAX_DISPLAYED_COUNT = 99;
 
 /** The control that shows this badge must include `count` in its own accessibility text. */
-export function CountBadge({ count, urgent = false, style }) {
+export function CountBadge({ count, style }) {
   const styles = useThemedStyles(createStyles);
   if (!count) {
     return null;
   }
 
   return (
-    <View style={[styles.badge, urgent && styles.urgent, style]}>
+    <View style={[styles.badge, style]}>
       <ThemedText
         variant="captionBold"
         color="textOnPrimary"
@@ -32,8 +32,7 @@ const createStyles = ({ colors, radii, spacing }) => ({
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
-    backgroundColor: colors.primary,
+    backgroundColor: colors.destructive,
   },
-  urgent: { backgroundColor: colors.destructive },
   count: { fontSize: 11, lineHeight: 18 },
 });

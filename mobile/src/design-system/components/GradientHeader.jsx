@@ -34,7 +34,7 @@ export function GradientHeader({ title, subtitle, isFocused = true }) {
         </Svg>
       </View>
       <View style={styles.logo}>
-        <LogoMark size={52} showBackground={false} />
+        <LogoMark size={52} />
       </View>
       <ThemedText role="heading" variant="largeTitle" color="textOnPrimary">
         {title}

@@ -9,7 +9,7 @@ import { ThemedText } from './ThemedText.jsx';
 const MIN_TILE_WIDTH = 136;
 const MAX_FULL_SIZE_VALUE_LENGTH = 7;
 
-export function MetricTile({ label, value, caption, captionTone, icon, tone, onPress, style }) {
+export function MetricTile({ label, value, caption, captionTone, icon, tone, onPress }) {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const isLongValue = String(value).length > MAX_FULL_SIZE_VALUE_LENGTH;
@@ -19,7 +19,7 @@ export function MetricTile({ label, value, caption, captionTone, icon, tone, onP
       accessible
       aria-label={caption ? `${label}, ${value}, ${caption}` : `${label}, ${value}`}
       onPress={onPress}
-      style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * Math.max(fontScale, 1) }, style]}
+      style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * Math.max(fontScale, 1) }]}
     >
       {icon && (
         <View style={styles.iconRow}>

@@ -3,8 +3,8 @@ import { useTheme } from '../hooks/useTheme.js';
 import { useThemedStyles } from '../hooks/useThemedStyles.js';
 
 /** `progress` is clamped to 0..1; NaN, as from 0 / 0, counts as 0. `label` is the accessible name. */
-export function ProgressBar({ progress, label, tone = 'violet', style }) {
-  const { solid } = useTheme().tones[tone];
+export function ProgressBar({ progress, label }) {
+  const { solid } = useTheme().tones.violet;
   const styles = useThemedStyles(createStyles);
   const percentage = Math.round(Math.min(Math.max(progress || 0, 0), 1) * 100);
 
@@ -16,7 +16,7 @@ export function ProgressBar({ progress, label, tone = 'violet', style }) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percentage}
-      style={[styles.track, style]}
+      style={styles.track}
     >
       <View style={[styles.fill, { width: `${percentage}%`, backgroundColor: solid }]} />
     </View>

@@ -6,9 +6,9 @@ import { Divider } from './Divider.jsx';
 import { ThemedText } from './ThemedText.jsx';
 
 /** A card with a divider between its direct children. */
-export function SettingsGroup({ title, footer, style, children }) {
+export function SettingsGroup({ title, footer, children }) {
   return (
-    <View style={[styles.group, style]}>
+    <View style={styles.group}>
       {title ? (
         <ThemedText role="heading" variant="label" color="textSecondary" style={styles.text}>
           {title}

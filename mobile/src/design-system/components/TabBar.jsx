@@ -47,7 +47,7 @@ function TabBarButton({ tab: { label, icon: Icon, count, countLabel }, isActive,
         <View>
           <Icon size={22} color={colors[color]} strokeWidth={isActive ? 2.3 : 2} />
         </View>
-        <CountBadge urgent count={count} style={styles.count} />
+        <CountBadge count={count} style={styles.count} />
       </View>
       <ThemedText
         variant="label"

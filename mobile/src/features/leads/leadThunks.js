@@ -1,3 +1,4 @@
+import { selectIsDeviceOnline } from '../../app/deviceSlice.js';
 import { saveChanges } from '../../sync/outboxThunks.js';
 import { selectOpenFollowUpIds } from './leadSelectors.js';
 
@@ -31,7 +32,7 @@ export function createTag(tagId, name) {
 /** Resolves to `[{ leadId, assigneeDisplayName }]` for the whole organization, or [] when offline. */
 export function fetchDuplicateMatches(phone) {
   return async (dispatch, getState, { apiClient }) => {
-    if (!getState().device.isOnline) {
+    if (!selectIsDeviceOnline(getState())) {
       return [];
     }
     const response = await apiClient.post('/leads/duplicate-check', { phone });

@@ -1,5 +1,6 @@
 import { useCallback, useMemo } from 'react';
 import { useSelector } from 'react-redux';
+import { selectIsDeviceOnline } from '../../app/deviceSlice.js';
 import { useThunkResult } from '../../hooks/useThunkResult.js';
 import { selectMembersByUserId } from '../organizations/organizationSelectors.js';
 import { selectLeads, selectLeadsById } from './leadSelectors.js';
@@ -14,7 +15,7 @@ export function useDuplicateLeads(phone) {
   const leads = useSelector(state => selectLeads(state));
   const leadsById = useSelector(state => selectLeadsById(state));
   const membersByUserId = useSelector(selectMembersByUserId);
-  const isOnline = useSelector(state => state.device.isOnline);
+  const isOnline = useSelector(selectIsDeviceOnline);
   const createThunk = useCallback(() => fetchDuplicateMatches(phone), [phone]);
   const { data: serverMatches } = useThunkResult(createThunk, isOnline);
 
