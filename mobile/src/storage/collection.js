@@ -1,7 +1,10 @@
-import { packBatches, serializeRows } from './database.js';
+import { packBatches, serializeRows, splitKeys } from './database.js';
 
 /** Large enough that start-up reads few keys, small enough that one edit rewrites little. */
 const MAX_ROWS_PER_SHARD = 100;
+
+/** Parsing the shards of one read blocks the JavaScript thread. */
+const MAX_SHARDS_PER_READ = 20;
 
 /**
  * A persistent set of rows with unique ids, stored as shards under the keys `<name>/<index>`. A row
@@ -25,8 +28,12 @@ export function createCollection(database, name) {
   /** databaseKeys lists every key of the database. */
   async function load(databaseKeys) {
     const keys = databaseKeys.filter(key => key.startsWith(keyPrefix));
-    const shards = await database.readValues(keys);
-    keys.forEach((key, index) => setShard(Number(key.slice(keyPrefix.length)), shards[index]));
+    for (const batch of splitKeys(keys, MAX_SHARDS_PER_READ)) {
+      const shards = await database.readValues(batch);
+      batch.forEach((key, index) => setShard(Number(key.slice(keyPrefix.length)), shards[index]));
+    }
+    // Built here, the snapshot does not lengthen the task that first shows the rows.
+    getSnapshot();
   }
 
   /** Returns the new content of each affected shard, as a Map of rows by id. */

@@ -23,10 +23,10 @@ export function serializeRows(rows) {
   return [...serializeRows(rows.slice(0, middleIndex)), ...serializeRows(rows.slice(middleIndex))];
 }
 
-function splitKeys(keys) {
+export function splitKeys(keys, batchSize = MAX_KEYS_PER_CALL) {
   const batches = [];
-  for (let index = 0; index < keys.length; index += MAX_KEYS_PER_CALL) {
-    batches.push(keys.slice(index, index + MAX_KEYS_PER_CALL));
+  for (let index = 0; index < keys.length; index += batchSize) {
+    batches.push(keys.slice(index, index + batchSize));
   }
   return batches;
 }

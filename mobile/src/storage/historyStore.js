@@ -29,7 +29,7 @@ function groupByLeadAndMonth(rows) {
   const groups = new Map();
   for (const row of rows) {
     const leadId = row.leadId ?? NO_LEAD;
-    const keyPrefix = `${leadId}/${getMonth(row.at)}/`;
+    const keyPrefix = `${getMonth(row.at)}/${leadId}/`;
     const group = groups.get(keyPrefix);
     if (group) {
       group.rows.push(row);
@@ -41,8 +41,9 @@ function groupByLeadAndMonth(rows) {
 }
 
 /**
- * Stores messages and activities under `<leadId>/<UTC month>/<part>`, so that a timeline reads one
- * lead's keys, a report reads one period's keys, and start-up reads none.
+ * Stores messages and activities under `<UTC month>/<leadId>/<part>`, so that a timeline reads one
+ * lead's keys, a report reads one period's keys, and start-up reads none. Rows arrive in time order,
+ * so with the month first, a page changes only a small part of the database's index.
  */
 export function createHistoryStore(database) {
   let keysByLeadId = null;
@@ -69,7 +70,7 @@ export function createHistoryStore(database) {
       if (!keysByLeadId) {
         const keys = await database.listKeys();
         keysByLeadId = new Map();
-        keys.forEach(key => addToIndex(key.split('/')[0], key));
+        keys.forEach(key => addToIndex(key.split('/')[1], key));
       }
       return task();
     });
@@ -137,7 +138,7 @@ export function createHistoryStore(database) {
   function readByPeriod({ start, end }) {
     return runWithIndex(async () => {
       const keys = listAllKeys().filter(key => {
-        const month = key.split('/')[1];
+        const month = getMonth(key);
         return month >= getMonth(start) && month <= getMonth(end);
       });
       return splitByEntity((await readRows(keys)).filter(row => row.at >= start && row.at < end));
