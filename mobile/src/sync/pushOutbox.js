@@ -5,8 +5,13 @@ const MAX_BATCH_ITEM_COUNT = 100;
 /** A UTF-16 code unit takes at most 3 bytes of UTF-8, so a batch stays below 1 MB. */
 const MAX_BATCH_JSON_LENGTH = 330_000;
 
-/** These refuse the member, not the items, so the items are not marked as rejected. */
-const ACCESS_ERROR_CODES = ['session_expired', 'membership_deactivated', 'membership_not_found'];
+/** These refuse the request, not the items, so the items are not marked as rejected. */
+const REQUEST_ERROR_CODES = [
+  'session_expired',
+  'membership_deactivated',
+  'membership_not_found',
+  'database_restored',
+];
 
 /** Returns the next entries to send, skipping those whose id is in acknowledgedIds. */
 export function getNextBatch(replica, acknowledgedIds) {
@@ -34,16 +39,16 @@ function updateEntries(replica, entries, updateEntry) {
   }));
 }
 
-async function requestResults(apiClient, replica, batch) {
+async function requestResults(apiClient, replica, batch, acknowledgedAt) {
   try {
     const { data } = await apiClient.post(
       '/sync/outbox',
-      { items: batch.map(entry => entry.item), sentAt: new Date().toISOString() },
+      { items: batch.map(entry => entry.item), sentAt: new Date().toISOString(), acknowledgedAt },
       { headers: { 'X-Org-Id': replica.orgId }, signal: replica.signal },
     );
     return data;
   } catch (error) {
-    if (ACCESS_ERROR_CODES.includes(error.code)) {
+    if (REQUEST_ERROR_CODES.includes(error.code)) {
       throw error;
     }
     if (isRefusal(error)) {
@@ -57,9 +62,17 @@ async function requestResults(apiClient, replica, batch) {
   }
 }
 
-/** Sends batch and records its rejections. Returns `{ acceptedIds, acknowledgedAt }`. */
-export async function pushBatch(apiClient, replica, batch) {
-  const { results, acknowledgedAt } = await requestResults(apiClient, replica, batch);
+/**
+ * Sends batch and records its rejections. Returns `{ acceptedIds, acknowledgedAt }`.
+ * acknowledgementTimes are those of the batches sent since the last pull.
+ */
+export async function pushBatch(apiClient, replica, batch, acknowledgementTimes = []) {
+  const { results, acknowledgedAt } = await requestResults(
+    apiClient,
+    replica,
+    batch,
+    acknowledgementTimes,
+  );
   const rejections = results.filter(result => result.status === 'rejected');
   const errorsById = new Map(rejections.map(({ id, error }) => [id, error]));
   await updateEntries(replica, rejections, entry => ({

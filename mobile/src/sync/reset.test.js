@@ -1,5 +1,6 @@
 import { SYNCED_ENTITIES } from '@leadlark/domain/constants';
 import { buildLead, buildMessage } from '@leadlark/domain/testing/recordFactories';
+import { buildErrorResponse } from '../../../dev/fakes/inMemoryServer.js';
 import { createTestDevice } from '../testing/createTestDevice.js';
 import { saveTestLead } from '../testing/leadActions.js';
 import { selectOutboxEntries } from './recordSelectors.js';
@@ -45,6 +46,18 @@ test('ends the sync and keeps the outbox when every pull reports a restore', asy
   await device.sync();
 
   expect(device.select(selectOutboxEntries)).toHaveLength(1);
+});
+
+test('does not reject the items of a batch that is refused because of a restore', async () => {
+  const device = await createTestDevice();
+  device.server.registerHandler('POST /sync/outbox', () =>
+    buildErrorResponse(409, 'database_restored'),
+  );
+  await saveTestLead(device, 'Asha');
+
+  await device.sync();
+
+  expect(device.select(selectOutboxEntries)[0].lastError).toBeNull();
 });
 
 test('offers to upload a message that arrived before its lead', async () => {

@@ -13,7 +13,12 @@ async function pushBatches(apiClient, replica) {
       if (batch.length === 0) {
         return { acknowledgements, hasMore: false };
       }
-      const { acceptedIds, acknowledgedAt } = await pushBatch(apiClient, replica, batch);
+      const { acceptedIds, acknowledgedAt } = await pushBatch(
+        apiClient,
+        replica,
+        batch,
+        acknowledgements.times,
+      );
       acceptedIds.forEach(id => acknowledgements.ids.add(id));
       if (acknowledgedAt) {
         acknowledgements.times.push(acknowledgedAt);
@@ -21,6 +26,10 @@ async function pushBatches(apiClient, replica) {
     }
     return { acknowledgements, hasMore: true };
   } catch (error) {
+    // The pull reports the same restore, and resets the cache.
+    if (error.code === 'database_restored') {
+      return { acknowledgements, hasMore: false };
+    }
     // A server that fails on the outbox may still answer a pull.
     if (error.status >= 500) {
       return { acknowledgements, hasMore: false, serverError: error };

@@ -1,7 +1,11 @@
 import { MAX_BATCH_SIZE, MAX_PAGE_SIZE } from '@leadlark/domain/limits';
 import { array, number, object, string } from 'yup';
 import { findDuplicateLeads } from '../services/duplicateLeadService.js';
-import { applyOutboxBatch, getAcknowledgementTime } from '../services/outboxService.js';
+import {
+  applyOutboxBatch,
+  assertBatchesStored,
+  getAcknowledgementTime,
+} from '../services/outboxService.js';
 import { pullChanges } from '../services/pullService.js';
 import { parseSyncTimestamp } from '../services/syncTimestamps.js';
 import { validateInput } from './validateInput.js';
@@ -19,10 +23,14 @@ const syncTimestampField = string()
     test: value => parseSyncTimestamp(value) !== null,
   });
 
+const acknowledgedAtField = array(syncTimestampField.required())
+  .ensure()
+  .max(MAX_ACKNOWLEDGEMENT_COUNT);
+
 const pullQuerySchema = object({
   since: syncTimestampField,
   snapshotAt: syncTimestampField,
-  acknowledgedAt: array(syncTimestampField.required()).ensure().max(MAX_ACKNOWLEDGEMENT_COUNT),
+  acknowledgedAt: acknowledgedAtField,
   limit: number().integer().min(1).max(MAX_PAGE_SIZE).default(MAX_PAGE_SIZE),
 });
 
@@ -36,6 +44,7 @@ const outboxBatchSchema = object({
       ({ max, value }) => `items.length must be at most ${max}, received ${value.length}`,
     ),
   sentAt: syncTimestampField,
+  acknowledgedAt: acknowledgedAtField,
 });
 
 const duplicateCheckSchema = object({ phone: string().required() });
@@ -49,6 +58,7 @@ export function createSyncController(dependencies) {
 
     async applyOutboxBatch(request, response) {
       const batch = validateInput(outboxBatchSchema, request.body);
+      await assertBatchesStored(dependencies, request.membership, batch.acknowledgedAt);
       const results = await applyOutboxBatch(dependencies, request.membership, batch);
       const acknowledgedAt = await getAcknowledgementTime(dependencies, request.membership);
       response.json({ results, acknowledgedAt });

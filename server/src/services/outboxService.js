@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { processOutboxItem } from '@leadlark/domain/sync/processOutboxItem';
+import { ApiError } from '../apiError.js';
 import { findItemStatuses, insertItemResults } from '../repositories/outboxResultRepository.js';
+import { getSyncState } from '../repositories/pullRepository.js';
 import { findClock } from '../repositories/syncClockRepository.js';
 import { runMemberWrite } from './membershipWrites.js';
 import { filterUuids, loadWorkingSet, persistWorkingSet } from './workingSetService.js';
@@ -47,4 +49,16 @@ export function applyOutboxBatch(dependencies, membership, { items, sentAt }) {
 /** Returns a time that stays in the range log only while every batch applied so far stays stored. */
 export function getAcknowledgementTime({ pool }, { orgId }) {
   return findClock(pool, orgId);
+}
+
+/** Stops a batch from overtaking earlier ones that a database restore has undone. */
+export async function assertBatchesStored({ pool }, { orgId, userId }, acknowledgedAt) {
+  if (acknowledgedAt.length === 0) {
+    return;
+  }
+  const query = { orgId, userId, snapshotAt: null, observedTimes: acknowledgedAt };
+  const syncState = await getSyncState(pool, query);
+  if (syncState?.hasUnloggedTime) {
+    throw new ApiError(409, 'database_restored', 'acknowledgedAt is in no logged transaction');
+  }
 }

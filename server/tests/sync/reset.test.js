@@ -57,6 +57,15 @@ test('answers database_restored when one of the acknowledged batches has been lo
   assert.equal(body.resetReason, 'database_restored');
 });
 
+test('refuses a batch that follows a lost one', async () => {
+  const acknowledgedAt = [await runBeforeRestore(team.owner, sendBatch)];
+
+  const request = server.request('POST', '/sync/outbox', team.owner);
+  const response = await request.send({ items: [buildLeadItem()], acknowledgedAt });
+
+  assertApiError(response, 409, 'database_restored');
+});
+
 test('does not reset for an acknowledged batch that is stored', async () => {
   const { body } = await pullWithAcknowledgements([await sendBatch()]);
 
