@@ -46,17 +46,26 @@ function canReplace(otherWrite, write, { retriedItemIds, restoredAt }) {
   return (hasSeenValue && canArriveLater) || (canBeUploaded && isLater);
 }
 
-/** After a restore, a lead's deletion or merge can decide a field of its follow-ups and history. */
-function isChangedWithLead(write, { writes, restoredAt }, serverRows) {
-  const earlierWrites = writes.filter(({ savedAt }) => restoredAt !== null && savedAt < restoredAt);
-  if (write.field === 'state') {
-    return earlierWrites.some(
-      ({ field, savedAt }) => field === 'deleted' && savedAt > write.savedAt,
-    );
+/** Across a restore, a deletion or a merge can supersede a write without a conflict Activity. */
+function isSupersededAcrossRestore(write, { writes, restoredAt }, serverRows) {
+  if (restoredAt === null) {
+    return false;
   }
-  const isUndoneMerge = merge =>
-    merge.field === 'mergedIntoId' && !isWriteStored(merge, serverRows);
-  return write.field === 'leadId' && earlierWrites.some(isUndoneMerge);
+  const listEarlierWrites = field =>
+    writes.filter(otherWrite => otherWrite.field === field && otherWrite.savedAt < restoredAt);
+  switch (write.field) {
+    case 'state':
+      // A later deletion of the lead has cancelled the follow-up.
+      return listEarlierWrites('deleted').some(({ savedAt }) => savedAt > write.savedAt);
+    case 'leadId':
+      // The record is uploaded to the target of a merge that cannot be repeated.
+      return listEarlierWrites('mergedIntoId').some(merge => !isWriteStored(merge, serverRows));
+    case 'mergedIntoId':
+      // A colleague has merged the lead into another one before the upload.
+      return Boolean(findRow(serverRows.lead, write.recordId)?.mergedIntoId);
+    default:
+      return false;
+  }
 }
 
 function isDiscarded(write, { discardedEntries }) {
@@ -73,7 +82,7 @@ export function checkLostWrites(simulation, serverRows) {
     isWriteStored(write, serverRows) ||
     isInConflictActivity(write, serverRows) ||
     writes.some(otherWrite => canReplace(otherWrite, write, simulation)) ||
-    isChangedWithLead(write, simulation, serverRows) ||
+    isSupersededAcrossRestore(write, simulation, serverRows) ||
     isDiscarded(write, simulation) ||
     unrecoverableWrites.includes(write);
   return writes
