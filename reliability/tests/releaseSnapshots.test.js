@@ -8,7 +8,7 @@ import { createTemporaryDatabase } from '@leadlark/dev/database/createTemporaryD
 import { TEST_PASSWORD } from '@leadlark/dev/seed/testLogins.js';
 import { checkDevice } from '../checks/deviceChecks.js';
 import { readServerRows } from '../checks/serverRows.js';
-import { openOrganization } from '../devices/deviceActions.js';
+import { openOrganization, syncDevice } from '../devices/deviceActions.js';
 import { listLeadNames, startDevice } from './helpers.js';
 
 const RELEASED_VERSIONS = ['1.0.0'];
@@ -79,6 +79,7 @@ for (const version of RELEASED_VERSIONS) {
       const device = await startSnapshotDevice(version, backend.apiUrl);
       // Reconnecting ends the session, because its token has expired, and keeps the data.
       await device.setAirplaneMode(false);
+      await syncDevice(device);
 
       await openOrganization(device);
 
