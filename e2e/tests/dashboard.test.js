@@ -46,7 +46,7 @@ test('the dashboard counts a conversion made offline', async ({ api, openDevice 
   const { page } = device;
   await device.setAirplaneMode(true);
   await openDashboard(page);
-  await getButton(page, 'New, 2 leads').click();
+  await getButton(page, 'New, 2 leads, ₹0').click();
   await getButton(page, 'Meera Rao').click();
 
   await page.getByRole('radio', { name: 'Converted' }).click();

@@ -6,6 +6,7 @@ import { selectCanManageTeam } from '../../organizations/organizationSelectors.j
 import { ReportMetricTile } from '../../reports/components/ReportMetricTile.jsx';
 import { PERIOD_TYPE_OPTIONS } from '../../reports/periodText.js';
 import { SyncBanner } from '../../sync-status/components/SyncBanner.jsx';
+import { useSyncRefreshControl } from '../../sync-status/useSyncRefreshControl.jsx';
 import { AttentionList } from './AttentionList.jsx';
 import { Greeting } from './Greeting.jsx';
 import { OverdueTile } from './OverdueTile.jsx';
@@ -15,6 +16,7 @@ import { TeamDashboard } from './TeamDashboard.jsx';
 /** dashboard is the result of selectDashboard. */
 export function DashboardContent({ dashboard, now, onChangePeriodType }) {
   const canManageTeam = useSelector(selectCanManageTeam);
+  const refreshControl = useSyncRefreshControl();
   const { report, pipeline, overdueFollowUps, overdueGroups } = dashboard;
 
   const figures = (
@@ -39,10 +41,10 @@ export function DashboardContent({ dashboard, now, onChangePeriodType }) {
   );
 
   if (!canManageTeam) {
-    return <ScreenScrollView>{figures}</ScreenScrollView>;
+    return <ScreenScrollView refreshControl={refreshControl}>{figures}</ScreenScrollView>;
   }
   return (
-    <TeamDashboard report={report} now={now}>
+    <TeamDashboard report={report} now={now} refreshControl={refreshControl}>
       {figures}
     </TeamDashboard>
   );

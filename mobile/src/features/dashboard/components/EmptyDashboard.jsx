@@ -8,16 +8,18 @@ import { ScreenScrollView } from '../../../design-system/components/ScreenScroll
 import { ROUTES } from '../../../navigation/routeNames.js';
 import { selectHasCompletedFirstSync, selectIsOffline } from '../../../sync/syncSelectors.js';
 import { SyncBanner } from '../../sync-status/components/SyncBanner.jsx';
+import { useSyncRefreshControl } from '../../sync-status/useSyncRefreshControl.jsx';
 import { Greeting } from './Greeting.jsx';
 
 export function EmptyDashboard({ now }) {
   const navigation = useNavigation();
+  const refreshControl = useSyncRefreshControl();
   const isLoading = useSelector(
     state => !selectHasCompletedFirstSync(state) && !selectIsOffline(state),
   );
 
   return (
-    <ScreenScrollView>
+    <ScreenScrollView refreshControl={refreshControl}>
       <Greeting now={now} />
       <SyncBanner />
       {isLoading ? (

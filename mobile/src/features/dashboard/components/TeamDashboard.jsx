@@ -15,7 +15,7 @@ import { ActivityFeedRow } from './ActivityFeedRow.jsx';
 const NO_POSITION_ANCHORING = { disabled: true };
 
 /** Shows children and the member table as the header of the virtualized activity feed. */
-export function TeamDashboard({ report, now, children }) {
+export function TeamDashboard({ report, now, refreshControl, children }) {
   const { period } = report.summary;
   const history = usePeriodActivities(period);
   const { activities } = history;
@@ -56,6 +56,7 @@ export function TeamDashboard({ report, now, children }) {
           isLast={index === feedActivities.length - 1}
         />
       )}
+      refreshControl={refreshControl}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyFeed}
       maintainVisibleContentPosition={NO_POSITION_ANCHORING}

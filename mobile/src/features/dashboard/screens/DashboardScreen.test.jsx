@@ -1,6 +1,13 @@
-import { AGENT_ID, buildActivity, buildMembership } from '@leadlark/domain/testing/recordFactories';
+import {
+  AGENT_ID,
+  buildActivity,
+  buildLead,
+  buildMembership,
+  OWNER_ID,
+} from '@leadlark/domain/testing/recordFactories';
 import { parseLocalTime, REPORT_LEADS } from '@leadlark/domain/testing/reportRecords';
 import { act, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { ROUTES } from '../../../navigation/routeNames.js';
 import { saveTestLead } from '../../../testing/leadActions.js';
 import { pressButton, pressControl } from '../../../testing/screenActions.js';
@@ -90,6 +97,24 @@ describe('the figures', () => {
 
     expect(screen.getByLabelText('New leads, 1, Last week: 5')).toBeOnTheScreen();
   });
+
+  test.each([
+    ['an owner', OWNER_ID, 'New leads, 6, Last week: 4'],
+    ['an agent', AGENT_ID, 'New leads, 3, Last week: 1'],
+  ])(
+    "include a colleague's lead after %s pulls to refresh",
+    async (description, userId, expectedLabel) => {
+      const { server } = await renderDashboard({ userId });
+      server.seedRecords({
+        lead: [buildLead({ assigneeId: AGENT_ID, createdAt: parseLocalTime('04-12 10:00') })],
+      });
+
+      // The Leads tab stays mounted, so its control comes first.
+      await act(() => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh());
+
+      expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+    },
+  );
 
   test('include a lead that was saved while another tab was open', async () => {
     const device = await renderDashboard();

@@ -14,7 +14,7 @@ export function ChatExcerpt({ messages, ownSender }) {
     return (
       <View key={index} style={[styles.message, isOwn ? styles.outgoing : styles.incoming]}>
         <MessageBubble body={body} direction={isOwn ? 'out' : 'in'} numberOfLines={3} />
-        <ThemedText variant="caption" color="textTertiary" numberOfLines={1}>
+        <ThemedText variant="caption" color="textTertiary" numberOfLines={2}>
           {`${formatRelativeDateTime(at, now)} · ${isOwn ? 'You' : sender}`}
         </ThemedText>
       </View>

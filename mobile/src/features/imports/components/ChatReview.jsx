@@ -27,7 +27,7 @@ function buildSenderOption({ name, messageCount }) {
   return { value: name, label: name, description, avatarName: name };
 }
 
-function ChatSummary({ preview, onChangeFile }) {
+function ChatSummary({ preview, isUploading, onChangeFile }) {
   const now = useNow();
   const firstDate = formatDate(preview.firstMessageAt, now);
   const lastDate = formatDate(preview.lastMessageAt, now);
@@ -40,11 +40,12 @@ function ChatSummary({ preview, onChangeFile }) {
         tone="green"
         label={formatCount(preview.messageCount, 'message')}
         description={firstDate === lastDate ? firstDate : `${firstDate} – ${lastDate}`}
-        trailing={
-          onChangeFile && (
-            <Button label="Change" variant="text" size="small" onPress={onChangeFile} />
-          )
-        }
+      />
+      <Button
+        label="Choose another file"
+        variant="text"
+        disabled={isUploading}
+        onPress={onChangeFile}
       />
     </SettingsGroup>
   );
@@ -85,7 +86,11 @@ export function ChatReview({ lead, preview, upload, onChangeFile, onChangeDateOr
 
   return (
     <FormContainer footer={footer}>
-      <ChatSummary preview={preview} onChangeFile={upload.transfer ? undefined : onChangeFile} />
+      <ChatSummary
+        preview={preview}
+        isUploading={upload.transfer !== null}
+        onChangeFile={onChangeFile}
+      />
       <RadioGroup
         label="Which sender is you?"
         hint="Check this first: imported messages can't be removed."

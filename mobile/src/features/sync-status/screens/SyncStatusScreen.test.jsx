@@ -20,6 +20,10 @@ import { saveLead } from '../../leads/leadThunks.js';
 
 const ROUTE = { name: ROUTES.syncStatus };
 
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
 async function createDeviceWithRejectedLead() {
   const device = await createTestDevice();
   const removeHandler = device.server.registerHandler('POST /sync/outbox', () =>
