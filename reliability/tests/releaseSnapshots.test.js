@@ -6,6 +6,8 @@ import { describe, test } from 'node:test';
 import { startBackend } from '@leadlark/dev/backend/startBackend.js';
 import { createTemporaryDatabase } from '@leadlark/dev/database/createTemporaryDatabase.js';
 import { TEST_PASSWORD } from '@leadlark/dev/seed/testLogins.js';
+import { selectLeads } from '@leadlark/mobile/src/features/leads/leadSelectors.js';
+import { loadLeadHistory } from '@leadlark/mobile/src/sync/historyThunks.js';
 import { checkDevice } from '../checks/deviceChecks.js';
 import { readServerRows } from '../checks/serverRows.js';
 import { openOrganization, syncDevice } from '../devices/deviceActions.js';
@@ -53,6 +55,21 @@ for (const version of RELEASED_VERSIONS) {
       const device = await startSnapshotDevice(version);
 
       assert.deepEqual(listLeadNames(device), ['Pending lead', 'आशा Verma']);
+    });
+
+    test('shows the stored history offline', async () => {
+      const device = await startSnapshotDevice(version);
+      const leadId = device.select(selectLeads).find(lead => lead.name === 'आशा Verma').id;
+      let history;
+
+      await device.runThunk(async dispatch => {
+        history = await dispatch(loadLeadHistory(leadId));
+      });
+
+      assert.deepEqual(
+        history.messages.map(message => message.body),
+        ['Synced message'],
+      );
     });
 
     test('keeps the theme', async () => {
