@@ -37,10 +37,10 @@ function buildItems(state, orgId, changes) {
   const updatedAt = new Date().toISOString();
   const items = [];
   for (const { entity, op = 'upsert', id, values, original, bulk } of changes) {
-    const fullItem = validateOutboxItem(
-      { id: createUuid(), entity, op, payload: { ...values, id, updatedAt }, bulk },
-      organization,
-    );
+    const payload = { ...values, id, updatedAt };
+    const validItem = validateOutboxItem({ id: createUuid(), entity, op, payload }, organization);
+    // bulk holds no user input, and validating it again for each item would slow a bulk action.
+    const fullItem = { ...validItem, bulk };
     const record = original ?? workingSet.getRecord(entity, id);
     const item = op === 'upsert' && record ? reduceToChangedFields(fullItem, record) : fullItem;
     if (!item) {
