@@ -13,6 +13,11 @@ function isLateFollowUp({ entity, payload }, { writes }, serverRows) {
   );
 }
 
+/** The rejection of the earlier item, which creates the record, needs a cause of its own. */
+function followsRejectedItem(item, { discardedEntries }) {
+  return discardedEntries.find(entry => entry.item.payload.id === item.payload.id).item !== item;
+}
+
 function hasCause({ author, item, lastError }, simulation, serverRows) {
   // A restore can undo a promotion, an assignment or the merge that moved a follow-up.
   const wasRestored = simulation.restoredAt !== null;
@@ -25,7 +30,7 @@ function hasCause({ author, item, lastError }, simulation, serverRows) {
     case 'invalid_reference':
       return wasRestored;
     case 'record_not_found':
-      return isLateFollowUp(item, simulation, serverRows);
+      return isLateFollowUp(item, simulation, serverRows) || followsRejectedItem(item, simulation);
     default:
       return false;
   }

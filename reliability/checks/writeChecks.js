@@ -23,12 +23,14 @@ export function isWriteStored({ entity, recordId, field, value }, rows) {
 }
 
 export function isInConflictActivity({ entity, recordId, field, value }, rows) {
+  const normalizeValue = fieldValue =>
+    field === 'leadId' ? resolveMergedLeadId(rows, fieldValue) : fieldValue;
   return rows.activity.some(
     ({ kind, leadId, detail }) =>
       kind === 'conflict' &&
       detail.entity === entity &&
       (entity !== 'lead' || leadId === resolveMergedLeadId(rows, recordId)) &&
-      isDeepStrictEqual(detail.overwrittenValues[field], value),
+      isDeepStrictEqual(normalizeValue(detail.overwrittenValues[field]), normalizeValue(value)),
   );
 }
 
