@@ -62,6 +62,10 @@ export function createRecordCache(database, history) {
         removedIds: removedIdsByEntity[entity],
       });
     }
+    if (!hasMore) {
+      // Built here, the snapshots do not lengthen the task that shows the pulled rows.
+      getRecords();
+    }
     await updateCheckpoint({
       cursor,
       hasCompletedFullPull: checkpoint.hasCompletedFullPull || !hasMore,
