@@ -1,4 +1,4 @@
-import { packBatches, serializeRows, splitKeys } from './database.js';
+import { packBatches, serializeRows, splitIntoBatches } from './database.js';
 
 /** Large enough that start-up reads few keys, small enough that one edit rewrites little. */
 const MAX_ROWS_PER_SHARD = 100;
@@ -28,7 +28,7 @@ export function createCollection(database, name) {
   /** databaseKeys lists every key of the database. */
   async function load(databaseKeys) {
     const keys = databaseKeys.filter(key => key.startsWith(keyPrefix));
-    for (const batch of splitKeys(keys, MAX_SHARDS_PER_READ)) {
+    for (const batch of splitIntoBatches(keys, MAX_SHARDS_PER_READ)) {
       const shards = await database.readValues(batch);
       batch.forEach((key, index) => setShard(Number(key.slice(keyPrefix.length)), shards[index]));
     }

@@ -23,10 +23,10 @@ export function serializeRows(rows) {
   return [...serializeRows(rows.slice(0, middleIndex)), ...serializeRows(rows.slice(middleIndex))];
 }
 
-export function splitKeys(keys, batchSize = MAX_KEYS_PER_CALL) {
+export function splitIntoBatches(values, batchSize = MAX_KEYS_PER_CALL) {
   const batches = [];
-  for (let index = 0; index < keys.length; index += batchSize) {
-    batches.push(keys.slice(index, index + batchSize));
+  for (let index = 0; index < values.length; index += batchSize) {
+    batches.push(values.slice(index, index + batchSize));
   }
   return batches;
 }
@@ -73,7 +73,7 @@ export function openDatabase(storage, name) {
   function readValues(keys) {
     return translateErrors('storage_read_failed', async () => {
       const values = [];
-      for (const batch of splitKeys(keys)) {
+      for (const batch of splitIntoBatches(keys)) {
         const jsonByKey = await backend.getMany(batch);
         values.push(...batch.map(key => JSON.parse(jsonByKey[key])));
       }
@@ -89,7 +89,7 @@ export function openDatabase(storage, name) {
 
   function removeKeys(keys) {
     return translateErrors('storage_write_failed', async () => {
-      for (const batch of splitKeys(keys)) {
+      for (const batch of splitIntoBatches(keys)) {
         await backend.removeMany(batch);
       }
     });

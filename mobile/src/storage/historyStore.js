@@ -1,11 +1,11 @@
-import { packBatches, serializeRows } from './database.js';
+import { packBatches, serializeRows, splitIntoBatches } from './database.js';
+import { createHistoryIndex, summarizeSegment } from './historyIndex.js';
 
-/** Stands in for the lead id of an Activity that concerns no lead. */
-const NO_LEAD = 'none';
+/** Large enough that a first sync writes few keys, small enough that a timeline reads little. */
+const MAX_ROWS_PER_SEGMENT = 100;
 
-function getMonth(timestamp) {
-  return timestamp.slice(0, 'YYYY-MM'.length);
-}
+/** Parsing the values of one read blocks the JavaScript thread. */
+const MAX_VALUES_PER_READ = 50;
 
 function isActivity(row) {
   return 'kind' in row;
@@ -15,139 +15,126 @@ function splitByEntity(rows) {
   return { messages: rows.filter(row => !isActivity(row)), activities: rows.filter(isActivity) };
 }
 
-function mergeRows(storedRows, newRows) {
-  if (storedRows.length === 0) {
-    return newRows;
-  }
-  // A client chooses ids, so a message and an Activity can share one.
-  const getIdentity = row => (isActivity(row) ? `activity/${row.id}` : row.id);
-  const newIdentities = new Set(newRows.map(getIdentity));
-  return storedRows.filter(row => !newIdentities.has(getIdentity(row))).concat(newRows);
-}
-
-function groupByLeadAndMonth(rows) {
-  const groups = new Map();
-  for (const row of rows) {
-    const leadId = row.leadId ?? NO_LEAD;
-    const keyPrefix = `${getMonth(row.at)}/${leadId}/`;
-    const group = groups.get(keyPrefix);
-    if (group) {
-      group.rows.push(row);
-    } else {
-      groups.set(keyPrefix, { leadId, keyPrefix, rows: [row] });
-    }
-  }
-  return Array.from(groups.values());
+/** A merge moves a row to another lead, and a client can give a message and a call the same id. */
+function getIdentity(row) {
+  return `${row.leadId}/${isActivity(row)}/${row.id}`;
 }
 
 /**
- * Stores messages and activities under `<UTC month>/<leadId>/<part>`, so that a timeline reads one
- * lead's keys, a report reads one period's keys, and start-up reads none. Rows arrive in time order,
- * so with the month first, a page changes only a small part of the database's index.
+ * Stores messages and activities in arrival order, in segments under `rows/<id>`. Each segment's
+ * leads and time range are under `summary/<id>`, so that a timeline or a report reads only the
+ * segments that concern it, and start-up reads nothing.
  */
 export function createHistoryStore(database) {
-  let keysByLeadId = null;
+  let index = null;
 
-  function addToIndex(leadId, key) {
-    const keys = keysByLeadId.get(leadId);
-    if (!keys) {
-      keysByLeadId.set(leadId, [key]);
-    } else if (!keys.includes(key)) {
-      keys.push(key);
+  async function loadIndex() {
+    const loadedIndex = createHistoryIndex();
+    const keys = (await database.listKeys()).filter(key => key.startsWith('summary/'));
+    for (const batch of splitIntoBatches(keys, MAX_VALUES_PER_READ)) {
+      (await database.readValues(batch)).forEach(loadedIndex.addSummary);
     }
-  }
-
-  function getLeadKeys(leadId) {
-    return keysByLeadId.get(leadId) ?? [];
-  }
-
-  function listAllKeys() {
-    return Array.from(keysByLeadId.values()).flat();
+    return loadedIndex;
   }
 
   function runWithIndex(task) {
     return database.runExclusive(async () => {
-      if (!keysByLeadId) {
-        const keys = await database.listKeys();
-        keysByLeadId = new Map();
-        keys.forEach(key => addToIndex(key.split('/')[1], key));
-      }
+      index ??= await loadIndex();
       return task();
     });
   }
 
-  async function readRows(keys) {
-    return (await database.readValues(keys)).flat();
+  /** Returns `{ id, rows }` for each segment in arrival order, with the rows that match isIncluded. */
+  async function readSegments(segmentIds, isIncluded = () => true) {
+    const sortedIds = Array.from(new Set(segmentIds)).sort((first, second) => first - second);
+    const segments = [];
+    for (const ids of splitIntoBatches(sortedIds, MAX_VALUES_PER_READ)) {
+      const values = await database.readValues(ids.map(id => `rows/${id}`));
+      ids.forEach((id, offset) => segments.push({ id, rows: values[offset].filter(isIncluded) }));
+    }
+    return segments;
   }
 
-  function serializeGroup({ leadId, keyPrefix, rows, storedKeys }, storedRowsByKey) {
-    const storedRows = storedKeys.flatMap(key => storedRowsByKey.get(key));
-    const parts = serializeRows(mergeRows(storedRows, rows)).map(part => part.json);
-    while (parts.length < storedKeys.length) {
-      parts.push('[]');
+  async function readRows(segmentIds, isIncluded) {
+    return (await readSegments(segmentIds, isIncluded)).flatMap(segment => segment.rows);
+  }
+
+  /** Writes each `{ id, rows, json }` atomically with its summary. */
+  async function writeSegments(segments) {
+    const entryGroups = segments.map(({ id, rows, json }) => {
+      const summary = summarizeSegment(id, rows);
+      return [
+        { key: `rows/${id}`, json },
+        { key: `summary/${id}`, json: JSON.stringify(summary), summary },
+      ];
+    });
+    for (const batch of packBatches(entryGroups)) {
+      await database.writeBatch(batch);
+      batch.filter(entry => entry.summary).forEach(entry => index.addSummary(entry.summary));
     }
-    return parts.map((json, partIndex) => ({ leadId, key: `${keyPrefix}${partIndex}`, json }));
+  }
+
+  /** Rows never change, but they arrive again after a reassignment or an interrupted page. */
+  async function omitStoredRows(rows) {
+    const ids = new Set(rows.map(row => row.id));
+    const storedRows = await readRows(rows.flatMap(index.findByRow), row => ids.has(row.id));
+    const storedIdentities = new Set(storedRows.map(getIdentity));
+    return storedRows.length === 0
+      ? rows
+      : rows.filter(row => !storedIdentities.has(getIdentity(row)));
+  }
+
+  async function appendRows(rows) {
+    const lastSegment = index.segments[index.segments.length - 1];
+    const hasRoom = lastSegment !== undefined && lastSegment.rowCount < MAX_ROWS_PER_SEGMENT;
+    const firstId = hasRoom ? lastSegment.id : index.segments.length;
+    const allRows = hasRoom ? (await readRows([firstId])).concat(rows) : rows;
+    const parts = splitIntoBatches(allRows, MAX_ROWS_PER_SEGMENT).flatMap(serializeRows);
+    await writeSegments(parts.map((part, offset) => ({ ...part, id: firstId + offset })));
   }
 
   async function saveRows(rows) {
-    if (rows.length === 0) {
-      return;
+    if (rows.length > 0) {
+      await runWithIndex(async () => appendRows(await omitStoredRows(rows)));
     }
-    await runWithIndex(async () => {
-      const groups = groupByLeadAndMonth(rows).map(group => ({
-        ...group,
-        storedKeys: getLeadKeys(group.leadId).filter(key => key.startsWith(group.keyPrefix)),
-      }));
-      const storedKeys = groups.flatMap(group => group.storedKeys);
-      const storedValues = await database.readValues(storedKeys);
-      const storedRowsByKey = new Map(storedKeys.map((key, index) => [key, storedValues[index]]));
-      for (const batch of packBatches(
-        groups.map(group => serializeGroup(group, storedRowsByKey)),
-      )) {
-        await database.writeBatch(batch);
-        batch.forEach(entry => addToIndex(entry.leadId, entry.key));
-      }
-    });
   }
 
   async function removeLeads(leadIds) {
     if (leadIds.length === 0) {
       return;
     }
+    const leadIdSet = new Set(leadIds);
     await runWithIndex(async () => {
-      try {
-        await database.removeKeys(leadIds.flatMap(getLeadKeys));
-      } catch (error) {
-        // Some of the keys may be gone, so the index has to be read again.
-        keysByLeadId = null;
-        throw error;
-      }
-      leadIds.forEach(leadId => keysByLeadId.delete(leadId));
+      const segmentIds = leadIds.flatMap(index.findByLeadId);
+      const segments = await readSegments(segmentIds, row => !leadIdSet.has(row.leadId));
+      await writeSegments(
+        segments.map(segment => ({ ...segment, json: JSON.stringify(segment.rows) })),
+      );
     });
   }
 
   function readAll() {
-    return runWithIndex(async () => splitByEntity(await readRows(listAllKeys())));
+    return runWithIndex(async () => splitByEntity(await readRows(index.segments.keys())));
   }
 
   function readByLeadIds(leadIds) {
-    return runWithIndex(async () => splitByEntity(await readRows(leadIds.flatMap(getLeadKeys))));
+    const isIncluded = row => leadIds.includes(row.leadId);
+    return runWithIndex(async () =>
+      splitByEntity(await readRows(leadIds.flatMap(index.findByLeadId), isIncluded)),
+    );
   }
 
   /** start is inclusive and end is exclusive. */
   function readByPeriod({ start, end }) {
-    return runWithIndex(async () => {
-      const keys = listAllKeys().filter(key => {
-        const month = getMonth(key);
-        return month >= getMonth(start) && month <= getMonth(end);
-      });
-      return splitByEntity((await readRows(keys)).filter(row => row.at >= start && row.at < end));
-    });
+    const isIncluded = row => row.at >= start && row.at < end;
+    return runWithIndex(async () =>
+      splitByEntity(await readRows(index.findByPeriod({ start, end }), isIncluded)),
+    );
   }
 
   function clear() {
     return database.runExclusive(() => {
-      keysByLeadId = null;
+      index = null;
       return database.clear();
     });
   }

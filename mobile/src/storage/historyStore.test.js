@@ -48,11 +48,39 @@ test('stores a row once when it is pulled again', async () => {
   expect((await history.readByLeadIds(['lead-1'])).messages).toEqual([message]);
 });
 
-test('stores a month of messages that exceeds the size limit of one value', async () => {
+test('stores 100 messages that together exceed the size limit of one value', async () => {
   const body = 'आ'.repeat(10_000);
   const history = await createStoreWithRows(
     Array.from({ length: 100 }, () => buildMessage({ leadId: 'lead-1', body })),
   );
 
   expect((await history.readByLeadIds(['lead-1'])).messages).toHaveLength(100);
+});
+
+test('stores each of 250 rows once when their page is applied again', async () => {
+  const messages = Array.from({ length: 250 }, () => buildMessage({ leadId: 'lead-1' }));
+  const history = await createStoreWithRows(messages.slice(0, 130));
+
+  await history.saveRows(messages);
+
+  expect((await history.readAll()).messages).toEqual(messages);
+});
+
+test("removes one lead's rows and keeps the others of their segment", async () => {
+  const otherMessage = buildMessage({ leadId: 'lead-2' });
+  const history = await createStoreWithRows([buildMessage({ leadId: 'lead-1' }), otherMessage]);
+
+  await history.removeLeads(['lead-1']);
+
+  expect((await history.readAll()).messages).toEqual([otherMessage]);
+});
+
+test('keeps a moved row when the merged lead is removed after it has arrived', async () => {
+  const message = buildMessage({ leadId: 'source' });
+  const history = await createStoreWithRows([message]);
+  await history.saveRows([{ ...message, leadId: 'target' }]);
+
+  await history.removeLeads(['source']);
+
+  expect((await history.readAll()).messages.map(({ leadId }) => leadId)).toEqual(['target']);
 });
