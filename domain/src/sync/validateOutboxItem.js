@@ -51,6 +51,17 @@ function validateField(name, field, value, context) {
   }
 }
 
+/** Returns the normalized values of the writable fields of entity that are present in values. */
+export function validateValues(entity, values, context) {
+  const validValues = {};
+  for (const [name, field] of Object.entries(SCHEMA_BY_ENTITY.get(entity).fields)) {
+    if (values[name] !== undefined) {
+      validValues[name] = validateField(name, field, values[name], context);
+    }
+  }
+  return validValues;
+}
+
 function validatePayload({ entity, op, payload }, context) {
   const validPayload = {
     id: validateField('id', requiredIdField, payload.id),
@@ -63,14 +74,9 @@ function validatePayload({ entity, op, payload }, context) {
       payload.mergedIntoId,
     );
   }
-  if (op === 'upsert') {
-    for (const [name, field] of Object.entries(SCHEMA_BY_ENTITY.get(entity).fields)) {
-      if (payload[name] !== undefined) {
-        validPayload[name] = validateField(name, field, payload[name], context);
-      }
-    }
-  }
-  return validPayload;
+  return op === 'upsert'
+    ? Object.assign(validPayload, validateValues(entity, payload, context))
+    : validPayload;
 }
 
 /**

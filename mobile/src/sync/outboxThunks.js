@@ -1,6 +1,6 @@
 import { HISTORY_ENTITIES } from '@leadlark/domain/constants';
 import { areFieldValuesEqual } from '@leadlark/domain/sync/fieldConflicts';
-import { validateOutboxItem } from '@leadlark/domain/sync/validateOutboxItem';
+import { validateValues } from '@leadlark/domain/sync/validateOutboxItem';
 import { createWorkingSet } from '@leadlark/domain/sync/workingSet';
 import { v4 as createUuid } from 'uuid';
 import { selectOrganization } from '../features/organizations/organizationSelectors.js';
@@ -37,10 +37,9 @@ function buildItems(state, orgId, changes) {
   const updatedAt = new Date().toISOString();
   const items = [];
   for (const { entity, op = 'upsert', id, values, original, bulk } of changes) {
-    const payload = { ...values, id, updatedAt };
-    const validItem = validateOutboxItem({ id: createUuid(), entity, op, payload }, organization);
-    // bulk holds no user input, and validating it again for each item would slow a bulk action.
-    const fullItem = { ...validItem, bulk };
+    const validValues = op === 'upsert' ? validateValues(entity, values, organization) : values;
+    const payload = { ...validValues, id, updatedAt };
+    const fullItem = { id: createUuid(), entity, op, payload, bulk };
     const record = original ?? workingSet.getRecord(entity, id);
     const item = op === 'upsert' && record ? reduceToChangedFields(fullItem, record) : fullItem;
     if (!item) {
