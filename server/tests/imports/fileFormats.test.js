@@ -174,6 +174,20 @@ describe('workbooks', () => {
 
     assert.equal(lead.value, '1.26');
   });
+
+  for (const numberFormat of ['m/d/yy h:mm', 'yyyy-mm-dd hh:mm']) {
+    test(`reads a date cell with format ${numberFormat} in the 1904 date system`, async () => {
+      const createdCell = { t: 'n', v: 44_663.5, z: numberFormat };
+      const rows = [
+        ['Name', 'Phone', 'Created'],
+        ['Asha', '9800000001', createdCell],
+      ];
+
+      const [lead] = await readLeads(buildWorkbook({ Leads: rows }, 'xlsx', { date1904: true }));
+
+      assert.equal(lead.createdAt, '2026-04-13T06:30:00.000Z');
+    });
+  }
 });
 
 describe('vCard files', () => {
@@ -302,17 +316,3 @@ describe('rejected files', () => {
     });
   }
 });
-
-for (const numberFormat of ['m/d/yy h:mm', 'yyyy-mm-dd hh:mm']) {
-  test(`reads a date cell with format ${numberFormat} in the 1904 date system`, async () => {
-    const createdCell = { t: 'n', v: 44_663.5, z: numberFormat };
-    const rows = [
-      ['Name', 'Phone', 'Created'],
-      ['Asha', '9800000001', createdCell],
-    ];
-
-    const [lead] = await readLeads(buildWorkbook({ Leads: rows }, 'xlsx', { date1904: true }));
-
-    assert.equal(lead.createdAt, '2026-04-13T06:30:00.000Z');
-  });
-}
